@@ -1,0 +1,4 @@
+import { germanBounceText } from '@levare/shared/bounce-text'
+import { notifications } from './notifications'
+
+export const german = { bounceText: germanBounceText, notifications }

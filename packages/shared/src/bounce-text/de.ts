@@ -1,0 +1,3 @@
+import type { englishBounceText } from './en'
+
+export const germanBounceText: typeof englishBounceText = { labels: {}, messages: {} }

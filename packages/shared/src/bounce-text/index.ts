@@ -1,0 +1,2 @@
+export { englishBounceText } from './en'
+export { germanBounceText } from './de'

@@ -1,0 +1,54 @@
+import { z } from 'zod'
+import { PROTOCOL_VERSION } from './constants'
+import {
+  hostPayloadSchemas,
+  phonePayloadSchemas,
+  type HostMessage,
+  type PhoneMessage,
+} from './messages'
+
+export type DecodeResult<Message> =
+  { kind: 'message'; message: Message } | { kind: 'newerVersion' } | { kind: 'invalid' }
+
+// A newer protocol may change every field but `v`, so the others are validated after it.
+const envelopeSchema = z.object({
+  v: z.number().min(PROTOCOL_VERSION),
+  type: z.unknown().optional(),
+  payload: z.unknown().optional(),
+})
+
+export function encodeMessage(
+  { type, payload }: PhoneMessage | HostMessage,
+  version = PROTOCOL_VERSION,
+): string {
+  return JSON.stringify({ type, v: version, payload })
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return undefined
+  }
+}
+
+function createDecoder<Message>(payloadSchemas: Record<string, z.ZodType>) {
+  const schemasByType = new Map<unknown, z.ZodType>(Object.entries(payloadSchemas))
+
+  return function decodeMessage(text: string): DecodeResult<Message> {
+    const envelope = envelopeSchema.safeParse(parseJson(text))
+    if (!envelope.success) return { kind: 'invalid' }
+    if (envelope.data.v > PROTOCOL_VERSION) return { kind: 'newerVersion' }
+
+    const { type } = envelope.data
+    const payload = schemasByType.get(type)?.safeParse(envelope.data.payload)
+    if (!payload?.success) return { kind: 'invalid' }
+    return { kind: 'message', message: { type, payload: payload.data } as Message }
+  }
+}
+
+/** Decodes a text frame from a phone. Malformed input and unknown types give `invalid`. */
+export const decodePhoneMessage = createDecoder<PhoneMessage>(phonePayloadSchemas)
+
+/** Decodes a text frame from a host. Malformed input and unknown types give `invalid`. */
+export const decodeHostMessage = createDecoder<HostMessage>(hostPayloadSchemas)

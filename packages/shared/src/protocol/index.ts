@@ -1,0 +1,6 @@
+export * from './bounce'
+export * from './constants'
+export * from './envelope'
+export * from './messages'
+export * from './motion'
+export * from './performance'
