@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test'
+import axe from 'axe-core'
+
+/** Returns one line for each element with a serious or critical axe violation. */
+export async function findSeriousViolations(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source)
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`))
+}

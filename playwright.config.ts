@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test'
+import which from 'which'
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'app', testDir: 'e2e/app', testMatch: '*.spec.ts' },
+    { name: 'console', testDir: 'e2e/console', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: '*.screenshots.ts', timeout: 900_000 },
+  ],
+})
