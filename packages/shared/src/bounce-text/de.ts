@@ -1,3 +1,67 @@
 import type { englishBounceText } from './en'
 
-export const germanBounceText: typeof englishBounceText = { labels: {}, messages: {} }
+export const germanBounceText: typeof englishBounceText = {
+  labels: {
+    daw: 'Ardour ist installiert',
+    project: 'Projekt ist lesbar',
+    range: 'Exportbereich ist gesetzt',
+    tracks: 'Spuren zum Exportieren',
+    selection: 'Spuren sind ausgewählt',
+    media: 'Alle Mediendateien gefunden',
+    plugins: 'Alle Plug-ins gefunden',
+    mutedTracks: 'Keine stummen Spuren',
+    routing: 'Alle Spuren erreichen den Master',
+    outputNames: 'Dateinamen sind eindeutig',
+    exportDirectory: 'Exportordner ist beschreibbar',
+    diskSpace: 'Genug Speicherplatz',
+    silentOutputs: 'Keine stummen Dateien',
+  },
+  messages: {
+    ardourFound: 'Für Bounces wird nur Ardour als DAW unterstützt.',
+    ardourMissing:
+      'Für Bounces wird nur Ardour als DAW unterstützt, und sein Export-Tool wurde nicht gefunden. Installiere Ardour.',
+    projectNotChosen: 'Wähle in Levare Desktop ein Ardour-Projekt aus.',
+    projectNotFound: '{{path}} existiert nicht. Wähle das Projekt in Levare Desktop neu aus.',
+    projectUnreadable:
+      '{{path}} lässt sich nicht lesen ({{reason}}). Prüfe Laufwerk und Zugriffsrechte.',
+    projectNotArdour:
+      '{{fileName}} ist kein Ardour-Projekt. Wähle eine Datei mit der Endung .ardour.',
+    projectDamaged:
+      '{{fileName}} ist unvollständig oder beschädigt. Speichere das Projekt in Ardour erneut.',
+    rangeMissing: 'Setze in Ardour den Start- und Endmarker des Projekts und speichere.',
+    noTracks: 'Keine Spur erreicht den Master. Verbinde die Spuren in Ardour und speichere.',
+    nothingSelected: 'Es ist nichts ausgewählt. Wähle in Ardour Spuren aus und speichere.',
+    mediaMissing_one: '{{names}} fehlt. Schließe das Laufwerk an oder suche die Datei in Ardour.',
+    mediaMissing_other:
+      '{{count}} Dateien fehlen. Schließe das Laufwerk an oder suche sie in Ardour: {{names}}',
+    pluginsMissing_one: '{{names}} fehlt. Installiere das Plug-in oder entferne es in Ardour.',
+    pluginsMissing_other:
+      '{{count}} Plug-ins fehlen. Installiere sie oder entferne sie in Ardour: {{names}}',
+    tracksMuted_one: '{{names}} ist stummgeschaltet und wird nicht zu hören sein.',
+    tracksMuted_other:
+      '{{count}} Spuren sind stummgeschaltet und werden nicht zu hören sein: {{names}}',
+    tracksUnrouted_one: '{{names}} erreicht den Master nicht und wird ausgelassen.',
+    tracksUnrouted_other:
+      '{{count}} Spuren erreichen den Master nicht und werden ausgelassen: {{names}}',
+    outputNameCollision:
+      '{{firstName}} und {{secondName}} ergeben beide {{fileName}}. Ändere einen der Namen in Ardour.',
+    patternMissingStem:
+      'Ergänze {stem} oder {number} im Namensschema, damit jede Datei einen eigenen Namen hat.',
+    patternUnknownToken:
+      '{{token}} ist kein Platzhalter. Verwende {project}, {stem}, {number} oder {date}.',
+    patternInvalidCharacter: 'Dieses Zeichen ist in Dateinamen nicht erlaubt: {{character}}',
+    directoryNotWritable:
+      'In {{path}} kann nicht geschrieben werden. Wähle in Levare Desktop einen anderen Ordner.',
+    diskSpaceLow:
+      'Die Dateien brauchen {{requiredMegabytes}} MB, frei sind aber nur {{availableMegabytes}} MB.',
+    outputsSilent_one: '{{names}} enthält nur Stille.',
+    outputsSilent_other: '{{count}} Dateien enthalten nur Stille: {{names}}',
+    projectChanged: 'Das Projekt wurde nach dem Preflight geändert. Starte den Preflight erneut.',
+    outputExists: '{{fileName}} wurde nach dem Preflight angelegt. Starte den Preflight erneut.',
+    exportFailed:
+      'Ardour konnte {{fileName}} nicht exportieren. Prüfe, ob sich das Projekt in Ardour abspielen lässt.',
+    exportStalled:
+      'Ardour kam bei {{fileName}} {{seconds}} Sekunden lang nicht voran und wurde beendet.',
+    unexpectedError: 'Der Bounce wurde unerwartet beendet: {{reason}}',
+  },
+}

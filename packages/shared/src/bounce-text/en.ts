@@ -1,1 +1,59 @@
-export const englishBounceText = { labels: {}, messages: {} }
+export const englishBounceText = {
+  labels: {
+    daw: 'Ardour is installed',
+    project: 'Project is readable',
+    range: 'Export range is set',
+    tracks: 'Tracks to export',
+    selection: 'Tracks are selected',
+    media: 'All media files found',
+    plugins: 'All plug-ins found',
+    mutedTracks: 'No muted tracks',
+    routing: 'All tracks reach the master',
+    outputNames: 'Output names are unique',
+    exportDirectory: 'Export folder is writable',
+    diskSpace: 'Enough disk space',
+    silentOutputs: 'No silent files',
+  },
+  messages: {
+    ardourFound: 'Ardour is the only DAW supported for bounces.',
+    ardourMissing:
+      'Ardour is the only DAW supported for bounces, and its export tool was not found. Install Ardour.',
+    projectNotChosen: 'Choose an Ardour project in Levare Desktop.',
+    projectNotFound: '{{path}} does not exist. Choose the project again in Levare Desktop.',
+    projectUnreadable: '{{path}} cannot be read ({{reason}}). Check its drive and permissions.',
+    projectNotArdour: '{{fileName}} is not an Ardour project. Choose a file that ends in .ardour.',
+    projectDamaged: '{{fileName}} is incomplete or damaged. Save it again in Ardour.',
+    rangeMissing: 'Set the session’s start and end markers in Ardour, then save.',
+    noTracks: 'No track reaches the master. Connect the tracks in Ardour, then save.',
+    nothingSelected: 'Nothing is selected. Select tracks in Ardour, then save.',
+    mediaMissing_one: '{{names}} is missing. Connect its drive or locate it in Ardour.',
+    mediaMissing_other:
+      '{{count}} files are missing. Connect their drive or locate them in Ardour: {{names}}',
+    pluginsMissing_one: '{{names}} is missing. Install it or remove it in Ardour.',
+    pluginsMissing_other:
+      '{{count}} plug-ins are missing. Install them or remove them in Ardour: {{names}}',
+    tracksMuted_one: '{{names}} is muted and will be silent.',
+    tracksMuted_other: '{{count}} tracks are muted and will be silent: {{names}}',
+    tracksUnrouted_one: '{{names}} does not reach the master and will be left out.',
+    tracksUnrouted_other:
+      '{{count}} tracks do not reach the master and will be left out: {{names}}',
+    outputNameCollision:
+      '{{firstName}} and {{secondName}} would both write {{fileName}}. Rename one in Ardour.',
+    patternMissingStem:
+      'Add {stem} or {number} to the pattern, so that each file has its own name.',
+    patternUnknownToken:
+      '{{token}} is not a placeholder. Use {project}, {stem}, {number} or {date}.',
+    patternInvalidCharacter: 'A file name cannot contain this character: {{character}}',
+    directoryNotWritable: 'Cannot write to {{path}}. Choose another folder in Levare Desktop.',
+    diskSpaceLow:
+      'The files need {{requiredMegabytes}} MB, but only {{availableMegabytes}} MB are free.',
+    outputsSilent_one: '{{names}} contains only silence.',
+    outputsSilent_other: '{{count}} files contain only silence: {{names}}',
+    projectChanged: 'The project changed after the preflight. Run the preflight again.',
+    outputExists: '{{fileName}} appeared after the preflight. Run the preflight again.',
+    exportFailed: 'Ardour could not export {{fileName}}. Check that the project plays in Ardour.',
+    exportStalled:
+      'Ardour made no progress on {{fileName}} for {{seconds}} seconds and was stopped.',
+    unexpectedError: 'The bounce stopped unexpectedly: {{reason}}',
+  },
+}

@@ -1,0 +1,32 @@
+import {
+  englishBounceText,
+  translateBounceMessage,
+  type BounceMessage,
+} from '@levare/shared/bounce-text'
+import type { TranslatableMessage, Validation } from '@levare/shared/protocol'
+import { createInstance } from 'i18next'
+import { BounceError, type ValidationResult } from './bounceEngine'
+
+const i18n = createInstance()
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: { bounceText: englishBounceText } } },
+  initAsync: false,
+})
+
+export function describeValidation(jobId: string, result: ValidationResult): Validation {
+  return {
+    ...result,
+    jobId,
+    label: englishBounceText.labels[result.id],
+    message: translateBounceMessage(i18n, result),
+  }
+}
+
+export function describeError(error: unknown): TranslatableMessage {
+  const bounceMessage: BounceMessage =
+    error instanceof BounceError
+      ? error.bounceMessage
+      : { code: 'unexpectedError', params: { reason: String(error) } }
+  return { ...bounceMessage, message: translateBounceMessage(i18n, bounceMessage) }
+}
