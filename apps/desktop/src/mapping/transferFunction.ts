@@ -1,0 +1,59 @@
+import { MAX_MIDI_VALUE } from '@levare/shared/protocol'
+import type { Axis, AxisValues, Curve, Mapping, SourceTerm, Target } from './mapping'
+
+const MAX_14_BIT_VALUE = 16_383
+
+const CURVE_FUNCTIONS: Record<Curve, (position: number) => number> = {
+  linear: (position) => position,
+  exponential: (position) => position ** 2,
+  logarithmic: (position) => 1 - (1 - position) ** 2,
+  sCurve: (position) => position ** 2 * (3 - 2 * position),
+}
+
+export type InvertedAxes = Partial<Record<Axis, boolean>>
+
+/** The weighted sum in which an absent axis counts as 0. Calibration records this value. */
+export function sumSource(source: SourceTerm[], values: AxisValues): number {
+  return source.reduce((sum, { axis, weight }) => sum + weight * (values[axis] ?? 0), 0)
+}
+
+/**
+ * The source's sum after the phone's invert hints. A hinted axis is mirrored around the center of
+ * `inputRange`, not around 0, so a calibrated movement stays in range and `isInverted` cancels it.
+ */
+export function computeInput(
+  { source, inputRange }: Mapping,
+  values: AxisValues,
+  invertedAxes: InvertedAxes,
+): number {
+  const sum = sumSource(source, values)
+  const invertedTerms = source.filter(({ axis }) => invertedAxes[axis] && axis in values)
+  if (invertedTerms.length === 0) return sum
+  return sum - 2 * sumSource(invertedTerms, values) + inputRange.min + inputRange.max
+}
+
+function applyDeadZone(position: number, deadZone: number): number {
+  const offset = position - 0.5
+  const distance = Math.max(0, Math.abs(offset) - deadZone / 2) / (1 - deadZone)
+  return 0.5 + Math.sign(offset) * distance
+}
+
+/** Maps `input` to a level in 0…1: input range, invert, dead zone, curve, then output range. */
+export function computeLevel(mapping: Mapping, input: number): number {
+  const { inputRange, outputRange } = mapping
+  const fraction = (input - inputRange.min) / (inputRange.max - inputRange.min)
+  // The comparison also maps NaN, from a sum that overflowed, to 0.
+  const clamped = fraction > 0 ? Math.min(1, fraction) : 0
+  const position = applyDeadZone(mapping.isInverted ? 1 - clamped : clamped, mapping.deadZone)
+  const curved = CURVE_FUNCTIONS[mapping.curve](position)
+  return outputRange.min * (1 - curved) + outputRange.max * curved
+}
+
+export function getMaxValue(target: Target): number {
+  return target.type === 'cc' ? MAX_MIDI_VALUE : MAX_14_BIT_VALUE
+}
+
+/** Level 0.5 gives the MIDI centers, 64 and 8192. */
+export function quantizeLevel(level: number, target: Target): number {
+  return Math.round(level * getMaxValue(target))
+}
