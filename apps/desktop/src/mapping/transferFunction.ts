@@ -32,6 +32,12 @@ export function computeInput(
   return sum - 2 * sumSource(invertedTerms, values) + inputRange.min + inputRange.max
 }
 
+function normalizeInput({ min, max }: Mapping['inputRange'], input: number): number {
+  const fraction = (input - min) / (max - min)
+  // The comparison also maps NaN, from a sum that overflowed, to 0.
+  return fraction > 0 ? Math.min(1, fraction) : 0
+}
+
 function applyDeadZone(position: number, deadZone: number): number {
   const offset = position - 0.5
   const distance = Math.max(0, Math.abs(offset) - deadZone / 2) / (1 - deadZone)
@@ -41,12 +47,16 @@ function applyDeadZone(position: number, deadZone: number): number {
 /** Maps `input` to a level in 0…1: input range, invert, dead zone, curve, then output range. */
 export function computeLevel(mapping: Mapping, input: number): number {
   const { inputRange, outputRange } = mapping
-  const fraction = (input - inputRange.min) / (inputRange.max - inputRange.min)
-  // The comparison also maps NaN, from a sum that overflowed, to 0.
-  const clamped = fraction > 0 ? Math.min(1, fraction) : 0
-  const position = applyDeadZone(mapping.isInverted ? 1 - clamped : clamped, mapping.deadZone)
+  const fraction = normalizeInput(inputRange, input)
+  const position = applyDeadZone(mapping.isInverted ? 1 - fraction : fraction, mapping.deadZone)
   const curved = CURVE_FUNCTIONS[mapping.curve](position)
   return outputRange.min * (1 - curved) + outputRange.max * curved
+}
+
+/** True inside the dead zone and outside `inputRange`, where noise cannot change the level. */
+export function isInFlatRegion({ inputRange, deadZone }: Mapping, input: number): boolean {
+  const distanceFromCenter = Math.abs(normalizeInput(inputRange, input) - 0.5)
+  return distanceFromCenter === 0.5 || distanceFromCenter < deadZone / 2
 }
 
 export function getMaxValue(target: Target): number {

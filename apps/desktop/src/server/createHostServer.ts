@@ -1,0 +1,118 @@
+import { encodeMessage, type HostMessage, type PerformanceInfo } from '@levare/shared/protocol'
+import type { WebSocket } from 'ws'
+import { createStore } from 'zustand/vanilla'
+import { createControlArbiter } from '../mapping/controlArbiter'
+import { createMotionMapper } from '../mapping/motionMapper'
+import { createDeviceRegistry } from '../pairing/deviceRegistry'
+import { createPairingService } from '../pairing/pairingService'
+import { closeReasons } from './closeReasons'
+import type { HostServer, HostServerOptions, PairedPhone } from './HostServer'
+import { createPerformancePublisher } from './performancePublisher'
+import { createPhoneSession, type PhoneSession } from './phoneSession'
+import { createSessionPool } from './sessionPool'
+import { createSocketListener } from './socketListener'
+
+/** The host's side of the protocol. The caller owns and closes the dependencies in `options`. */
+export function createHostServer(options: HostServerOptions): HostServer {
+  const { articulationSource, bounceController, pairedDeviceStorage, allowedOrigins = [] } = options
+  const sessionPool = createSessionPool()
+  const socketListener = createSocketListener({ allowedOrigins, onSocket: acceptSocket })
+  const deviceRegistry = createDeviceRegistry(pairedDeviceStorage)
+  const pairingService = createPairingService({
+    deviceRegistry,
+    generatePairingCode: options.generatePairingCode,
+  })
+  const pairedPhonesStore = createStore(() => ({ phones: getPairedPhones() }))
+  const performancePublisher = createPerformancePublisher({
+    getInfo: getPerformanceInfo,
+    sendInfo: (payload) => sessionPool.broadcastMessage({ type: 'perf', payload }),
+  })
+  const mapper = createMotionMapper({
+    preset: options.preset,
+    midiOutput: options.midiOutput,
+    onChange: performancePublisher.publishThrottled,
+  })
+  const arbiter = createControlArbiter(mapper)
+  const unsubscribeFromArticulation = articulationSource.subscribe(performancePublisher.publishNow)
+  const unsubscribeFromBounce = bounceController.subscribe(sessionPool.broadcastMessage)
+
+  function getPerformanceInfo(): PerformanceInfo {
+    return { ...articulationSource.getArticulation(), ccValues: mapper.getCcValues() }
+  }
+
+  function getPairedPhones(): PairedPhone[] {
+    return pairedDeviceStorage.getDevices().map(({ id, name, pairedAt }) => ({
+      id,
+      name,
+      pairedAt,
+      isConnected: sessionPool.findSessions(id).length > 0,
+    }))
+  }
+
+  function publishPairedPhones() {
+    pairedPhonesStore.setState({ phones: getPairedPhones() })
+  }
+
+  function handleAuthenticated(session: PhoneSession) {
+    for (const other of sessionPool.findSessions(session.getDeviceId())) {
+      if (other !== session) other.close(closeReasons.replaced)
+    }
+    const snapshot: HostMessage[] = [
+      { type: 'perf', payload: performancePublisher.getPublishedInfo() },
+      ...bounceController.getSnapshot(),
+    ]
+    snapshot.forEach((message) => session.sendText(encodeMessage(message)))
+    publishPairedPhones()
+  }
+
+  function handleSessionClose(session: PhoneSession) {
+    sessionPool.removeSession(session)
+    if (session.getDeviceId()) publishPairedPhones()
+  }
+
+  function acceptSocket(socket: WebSocket) {
+    const session = createPhoneSession(socket, {
+      ...options,
+      pairingService,
+      deviceRegistry,
+      createMotionStream: arbiter.createStream,
+      onPaired: publishPairedPhones,
+      onAuthenticated: handleAuthenticated,
+      onClose: handleSessionClose,
+    })
+    if (sessionPool.freeSlot()) sessionPool.addSession(session)
+    else session.close(closeReasons.connectionCount)
+  }
+
+  function revokePhone(deviceId: string) {
+    deviceRegistry.removeDevice(deviceId)
+    sessionPool.findSessions(deviceId).forEach((session) => session.close(closeReasons.revoked))
+    publishPairedPhones()
+  }
+
+  async function close() {
+    unsubscribeFromArticulation()
+    unsubscribeFromBounce()
+    sessionPool.close()
+    performancePublisher.close()
+    pairingService.close()
+    await socketListener.close()
+  }
+
+  return {
+    listen: socketListener.listen,
+    close,
+    getPairingState: pairingService.getState,
+    subscribeToPairing: pairingService.subscribe,
+    enablePairing: pairingService.enablePairing,
+    getPairedPhones,
+    subscribeToPairedPhones: (listener) =>
+      pairedPhonesStore.subscribe(({ phones }) => listener(phones)),
+    revokePhone,
+    setPreset: mapper.setPreset,
+    getMotionSnapshot: () => ({
+      ...mapper.getSnapshot(),
+      deviceName: arbiter.getControllingDeviceName(),
+    }),
+  }
+}

@@ -1,0 +1,47 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import { limits } from '@levare/shared/protocol'
+import { WebSocketServer, type WebSocket } from 'ws'
+import { isOriginAllowed } from './origin'
+
+const UPGRADE_TIMEOUT_MS = 5_000
+
+/**
+ * Above this size `ws` closes with code 1009 and no reason text, before it reads the payload.
+ * The margin lets `createPhoneConnection` name the limit for a message that is slightly too large.
+ */
+const MAX_PAYLOAD_BYTES = 4 * limits.maxPhoneMessageBytes
+
+type Options = { allowedOrigins: string[]; onSocket: (socket: WebSocket) => void }
+
+export function createSocketListener({ allowedOrigins, onSocket }: Options) {
+  const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_PAYLOAD_BYTES })
+  const httpServer = createServer((_request, response) => {
+    response.writeHead(426, { Connection: 'close' }).end('Connect with the Levare app.')
+  })
+  httpServer.timeout = UPGRADE_TIMEOUT_MS
+
+  httpServer.on('upgrade', (request, socket, head) => {
+    if (isOriginAllowed(request.headers, allowedOrigins)) {
+      webSocketServer.handleUpgrade(request, socket, head, onSocket)
+    } else {
+      socket.on('error', () => socket.destroy())
+      socket.end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n', () => socket.destroy())
+    }
+  })
+
+  async function listen(port: number, address: string): Promise<number> {
+    await once(httpServer.listen(port, address), 'listening')
+    return (httpServer.address() as AddressInfo).port
+  }
+
+  async function close() {
+    const closed = once(httpServer.close(), 'close')
+    httpServer.closeAllConnections()
+    webSocketServer.clients.forEach((socket) => socket.terminate())
+    await closed
+  }
+
+  return { listen, close }
+}
