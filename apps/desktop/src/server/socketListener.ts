@@ -7,16 +7,18 @@ import { isOriginAllowed } from './origin'
 
 const UPGRADE_TIMEOUT_MS = 5_000
 
-/**
- * Above this size `ws` closes with code 1009 and no reason text, before it reads the payload.
- * The margin lets `createPhoneConnection` name the limit for a message that is slightly too large.
- */
-const MAX_PAYLOAD_BYTES = 4 * limits.maxPhoneMessageBytes
+// At its own limits `ws` closes without a reason text. They are set above the protocol's limits,
+// which `createPhoneConnection` applies with a reason.
+const WEB_SOCKET_OPTIONS = {
+  noServer: true,
+  maxPayload: 4 * limits.maxPhoneMessageBytes,
+  maxPendingAutoPongs: 4 * limits.maxMessageBurst,
+}
 
 type Options = { allowedOrigins: string[]; onSocket: (socket: WebSocket) => void }
 
 export function createSocketListener({ allowedOrigins, onSocket }: Options) {
-  const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_PAYLOAD_BYTES })
+  const webSocketServer = new WebSocketServer(WEB_SOCKET_OPTIONS)
   const httpServer = createServer((_request, response) => {
     response.writeHead(426, { Connection: 'close' }).end('Connect with the Levare app.')
   })
