@@ -1,0 +1,65 @@
+import type { i18n as I18n } from 'i18next'
+import { shallow } from 'zustand/vanilla/shallow'
+import type { BackgroundTask, BackgroundTaskProgress } from '../../device/background'
+import type { AppState } from '../../device/DeviceServices'
+import { createTaskQueue } from '../taskQueue'
+import type { BounceRequests } from './bounceRequests'
+import type { JobMonitor } from './jobMonitor'
+import type { JobTracker } from './jobTracker'
+import { describeProgress } from './notificationText'
+
+type Dependencies = {
+  i18n: I18n
+  backgroundTask: BackgroundTask
+  appState: AppState
+  jobTracker: JobTracker
+  jobMonitor: JobMonitor
+  bounceRequests: BounceRequests
+}
+
+/** Holds the background task exactly while a job is monitored, and shows its progress there. */
+export function createBackgroundTaskHolder(dependencies: Dependencies) {
+  const { i18n, backgroundTask, appState, jobTracker, jobMonitor, bounceRequests } = dependencies
+  const enqueueTask = createTaskQueue()
+  /** Null while the task is not held. */
+  let shownProgress: BackgroundTaskProgress | null = null
+
+  async function acquireTask(progress: BackgroundTaskProgress) {
+    try {
+      await backgroundTask.start(progress, { isUserInitiated: bounceRequests.isJobUserInitiated() })
+      shownProgress = progress
+    } catch {
+      // A start that failed midway may already hold the wake lock.
+      await backgroundTask.stop({ isSuccess: false })
+    }
+  }
+
+  async function releaseTask() {
+    if (!shownProgress) return
+    const phase = jobTracker.state.getState().job?.phase
+    await backgroundTask.stop({ isSuccess: phase === 'completed' || phase === 'preflightPassed' })
+    shownProgress = null
+  }
+
+  async function applyMonitoredJob() {
+    const job = jobMonitor.state.getState().monitoredJob
+    if (!job) return releaseTask()
+
+    const progress = describeProgress(i18n, job)
+    if (!shownProgress) {
+      if (appState.isForeground()) await acquireTask(progress)
+    } else if (!shallow(progress, shownProgress)) {
+      await backgroundTask.update(progress)
+      shownProgress = progress
+    }
+  }
+
+  /** A call that the system rejects is repeated at the next update or return to the foreground. */
+  function updateTask() {
+    enqueueTask(applyMonitoredJob).catch(() => undefined)
+  }
+
+  jobMonitor.state.subscribe(({ monitoredJob }) => monitoredJob, updateTask)
+
+  return { updateTask }
+}

@@ -1,0 +1,53 @@
+import type { ConnectionStatus, HostConnection } from '../connection/hostConnection'
+import type { DiscoveredHost, HostBrowser } from './hostBrowser'
+import type { HostRegistry } from './hostRegistry'
+
+type Dependencies = {
+  hostRegistry: HostRegistry
+  hostBrowser: HostBrowser
+  connection: HostConnection
+}
+
+/** Keeps the saved hosts, the discovered hosts and the connection consistent with each other. */
+export function createHostCoordinator({ hostRegistry, hostBrowser, connection }: Dependencies) {
+  function followDiscoveredHost({ id, address, port }: DiscoveredHost, addresses: string[]) {
+    const savedHost = hostRegistry.findHost(id)
+    if (!savedHost) return
+
+    // Among a host's several addresses, the saved one is known to have worked.
+    const hasMoved = savedHost.port !== port || !addresses.includes(savedHost.address)
+    if (hasMoved) hostRegistry.updateHost(id, { address, port })
+
+    const { hostId, status } = connection.state.getState()
+    const isRetrying = status === 'reconnecting' || status === 'offline'
+    const isAttemptOutdated = status === 'connecting' && hasMoved
+    if (hostId === id && (isRetrying || isAttemptOutdated)) connection.retryConnection()
+  }
+
+  function recordConnectionStatus(status: ConnectionStatus, previousStatus: ConnectionStatus) {
+    const { hostId, lastError } = connection.state.getState()
+    if (hostId === null) return
+
+    if (lastError === 'tokenRefused') hostRegistry.unpairHost(hostId)
+    if (status === 'connected' || (status === 'reconnecting' && previousStatus === 'connected')) {
+      hostRegistry.updateHost(hostId, { lastSeen: new Date().toISOString() })
+    }
+  }
+
+  function connectToPreferredHost() {
+    const host = hostRegistry.findPreferredHost()
+    if (host && connection.state.getState().status === 'idle') connection.connectToHost(host.id)
+  }
+
+  function forgetHosts(hostIds: string[]) {
+    const { hostId } = connection.state.getState()
+    if (hostId !== null && hostIds.includes(hostId)) connection.disconnect()
+    hostBrowser.hideHosts(hostIds)
+    hostRegistry.removeHosts(hostIds)
+  }
+
+  hostBrowser.events.on('resolved', followDiscoveredHost)
+  connection.state.subscribe(({ status }) => status, recordConnectionStatus)
+
+  return { connectToPreferredHost, forgetHosts }
+}

@@ -1,0 +1,3 @@
+export function smoothValue(previous: number, raw: number, smoothing: number): number {
+  return smoothing * previous + (1 - smoothing) * raw
+}

@@ -1,0 +1,8 @@
+import type { HapticEffect, Haptics } from '@levare/mobile/src/device/DeviceServices'
+
+export type FakeHaptics = Haptics & { playedEffects: HapticEffect[] }
+
+export function createFakeHaptics(): FakeHaptics {
+  const playedEffects: HapticEffect[] = []
+  return { playedEffects, play: (effect) => void playedEffects.push(effect) }
+}

@@ -1,0 +1,14 @@
+import type { SystemLock } from '@levare/mobile/src/device/DeviceServices'
+
+export type FakeSystemLock = SystemLock & { isHeld: () => boolean }
+
+export function createFakeSystemLock(): FakeSystemLock {
+  let isHeld = false
+
+  return {
+    isHeld: () => isHeld,
+    setHeld(value) {
+      isHeld = value
+    },
+  }
+}
