@@ -42,10 +42,7 @@ export default defineConfig(
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: {
-      globals: { ...globals.node, ...globals.jest },
-      parserOptions: { ecmaFeatures: { jsx: true } },
-    },
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
