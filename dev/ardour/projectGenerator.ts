@@ -54,7 +54,10 @@ export function renderSession(spec: ProjectSpec): string {
   return `<?xml version="1.0" encoding="UTF-8"?>
 <Session version="7002" name="${escapeAttribute(spec.name)}" sample-rate="${sampleRate}" session-range-is-free="0" id-counter="${(routes.length + 1) * IDS_PER_ROUTE}" name-counter="1" event-counter="0" vca-counter="1">
   <ProgramVersion created-with="Ardour 7.3.0" modified-with="Ardour 7.3.0"/>
-  <Config><Option name="audio-search-path" value=""/></Config>
+  <Config>
+    <Option name="native-file-data-format" value="FormatFloat"/>
+    <Option name="audio-search-path" value=""/>
+  </Config>
   <Metadata/>
   <Sources>${renderList(tracks.filter(hasRegion), renderSource)}</Sources>
   <Regions/>

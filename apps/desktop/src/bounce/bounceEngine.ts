@@ -41,3 +41,9 @@ export class BounceError extends Error {
     this.bounceMessage = bounceMessage
   }
 }
+
+export function toBounceMessage(error: unknown): BounceMessage {
+  if (error instanceof BounceError) return error.bounceMessage
+  const reason = error instanceof Error ? error.message : String(error)
+  return { code: 'unexpectedError', params: { reason } }
+}

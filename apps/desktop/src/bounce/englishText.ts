@@ -1,11 +1,7 @@
-import {
-  englishBounceText,
-  translateBounceMessage,
-  type BounceMessage,
-} from '@levare/shared/bounce-text'
+import { englishBounceText, translateBounceMessage } from '@levare/shared/bounce-text'
 import type { TranslatableMessage, Validation } from '@levare/shared/protocol'
 import { createInstance } from 'i18next'
-import { BounceError, type ValidationResult } from './bounceEngine'
+import { toBounceMessage, type ValidationResult } from './bounceEngine'
 
 const i18n = createInstance()
 void i18n.init({
@@ -24,9 +20,6 @@ export function describeValidation(jobId: string, result: ValidationResult): Val
 }
 
 export function describeError(error: unknown): TranslatableMessage {
-  const bounceMessage: BounceMessage =
-    error instanceof BounceError
-      ? error.bounceMessage
-      : { code: 'unexpectedError', params: { reason: String(error) } }
+  const bounceMessage = toBounceMessage(error)
   return { ...bounceMessage, message: translateBounceMessage(i18n, bounceMessage) }
 }

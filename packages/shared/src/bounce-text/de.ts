@@ -10,16 +10,20 @@ export const germanBounceText: typeof englishBounceText = {
     media: 'Alle Mediendateien gefunden',
     plugins: 'Alle Plug-ins gefunden',
     mutedTracks: 'Keine stummen Spuren',
+    soloedTracks: 'Keine Spuren auf Solo',
     routing: 'Alle Spuren erreichen den Master',
     outputNames: 'Dateinamen sind eindeutig',
     exportDirectory: 'Exportordner ist beschreibbar',
     diskSpace: 'Genug Speicherplatz',
     silentOutputs: 'Keine stummen Dateien',
+    clippedOutputs: 'Keine übersteuerten Dateien',
   },
   messages: {
     ardourFound: 'Für Bounces wird nur Ardour als DAW unterstützt.',
     ardourMissing:
       'Für Bounces wird nur Ardour als DAW unterstützt, und sein Export-Tool wurde nicht gefunden. Installiere Ardour.',
+    ardourTooOld:
+      'Das Projekt wurde mit Ardour {{projectVersion}} gespeichert, gefunden wurde aber nur Ardour {{installedVersion}}. Installiere Ardour {{projectVersion}}.',
     projectNotChosen: 'Wähle in Levare Desktop ein Ardour-Projekt aus.',
     projectNotFound: '{{path}} existiert nicht. Wähle das Projekt in Levare Desktop neu aus.',
     projectUnreadable:
@@ -28,7 +32,13 @@ export const germanBounceText: typeof englishBounceText = {
       '{{fileName}} ist kein Ardour-Projekt. Wähle eine Datei mit der Endung .ardour.',
     projectDamaged:
       '{{fileName}} ist unvollständig oder beschädigt. Speichere das Projekt in Ardour erneut.',
+    projectTooOld:
+      '{{fileName}} stammt aus Ardour 5 oder älter. Speichere das Projekt in einem aktuellen Ardour.',
+    projectTooLarge:
+      '{{fileName}} überschreitet die Grenze von {{maxMegabytes}} MB für Projektdateien.',
     rangeMissing: 'Setze in Ardour den Start- und Endmarker des Projekts und speichere.',
+    rangeTooLong:
+      '{{minutes}} Minuten passen nicht in eine WAV-Datei. Verschiebe in Ardour den Endmarker und speichere.',
     noTracks: 'Keine Spur erreicht den Master. Verbinde die Spuren in Ardour und speichere.',
     nothingSelected: 'Es ist nichts ausgewählt. Wähle in Ardour Spuren aus und speichere.',
     mediaMissing_one: '{{names}} fehlt. Schließe das Laufwerk an oder suche die Datei in Ardour.',
@@ -37,9 +47,13 @@ export const germanBounceText: typeof englishBounceText = {
     pluginsMissing_one: '{{names}} fehlt. Installiere das Plug-in oder entferne es in Ardour.',
     pluginsMissing_other:
       '{{count}} Plug-ins fehlen. Installiere sie oder entferne sie in Ardour: {{names}}',
+    pluginsUnchecked:
+      'Ardour hat seine Plug-ins nicht aufgelistet, daher wurden sie nicht geprüft.',
     tracksMuted_one: '{{names}} ist stummgeschaltet und wird nicht zu hören sein.',
     tracksMuted_other:
       '{{count}} Spuren sind stummgeschaltet und werden nicht zu hören sein: {{names}}',
+    tracksSoloed_one: '{{names}} steht auf Solo. Der Bounce ignoriert Solo.',
+    tracksSoloed_other: '{{count}} Spuren stehen auf Solo. Der Bounce ignoriert Solo: {{names}}',
     tracksUnrouted_one: '{{names}} erreicht den Master nicht und wird ausgelassen.',
     tracksUnrouted_other:
       '{{count}} Spuren erreichen den Master nicht und werden ausgelassen: {{names}}',
@@ -56,6 +70,11 @@ export const germanBounceText: typeof englishBounceText = {
       'Die Dateien brauchen {{requiredMegabytes}} MB, frei sind aber nur {{availableMegabytes}} MB.',
     outputsSilent_one: '{{names}} enthält nur Stille.',
     outputsSilent_other: '{{count}} Dateien enthalten nur Stille: {{names}}',
+    outputsClipped_one: '{{names}} übersteuert. Senke den Pegel oder exportiere in 32 Bit Float.',
+    outputsClipped_other:
+      '{{count}} Dateien übersteuern. Senke den Pegel oder exportiere in 32 Bit Float: {{names}}',
+    settingsChanged:
+      'Die Bounce-Einstellungen wurden nach dem Preflight geändert. Starte den Preflight erneut.',
     projectChanged: 'Das Projekt wurde nach dem Preflight geändert. Starte den Preflight erneut.',
     outputExists: '{{fileName}} wurde nach dem Preflight angelegt. Starte den Preflight erneut.',
     exportFailed:

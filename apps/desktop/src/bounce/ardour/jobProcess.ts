@@ -1,0 +1,71 @@
+import { fork } from 'node:child_process'
+import { once } from 'node:events'
+import path from 'node:path'
+import type { BounceMessage } from '@levare/shared/bounce-text'
+import { BounceError, type JobContext } from '../bounceEngine'
+import type { PreflightRequest } from './preflight'
+import type { RunPlan } from './realRun'
+
+const ENTRY_FILE = path.join(__dirname, 'jobProcessMain.ts')
+
+export type JobTask =
+  { type: 'preflight'; request: PreflightRequest } | { type: 'run'; plan: RunPlan }
+
+type JobResult = { type: 'result'; plan?: RunPlan; error?: BounceMessage }
+
+export type JobEvent =
+  | { type: 'project'; value: Parameters<JobContext['reportProject']>[0] }
+  | { type: 'validation'; value: Parameters<JobContext['reportValidation']>[0] }
+  | { type: 'routing'; value: Parameters<JobContext['reportRouting']>[0] }
+  | { type: 'progress'; value: Parameters<JobContext['reportProgress']>[0] }
+  | JobResult
+
+/**
+ * Runs `task` in a child process, so that parsing a large project never delays MIDI. The child
+ * cleans up and exits when its channel closes, which covers a cancel, a quit and a crash alike.
+ */
+export async function runJobProcess(
+  task: JobTask,
+  context: JobContext,
+): Promise<RunPlan | undefined> {
+  const { signal } = context
+  signal.throwIfAborted()
+
+  const child = fork(ENTRY_FILE, {
+    execArgv: ['--require', require.resolve('tsx/cjs')],
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    // Outside the terminal's process group, Ctrl+C cannot end the child before it has cleaned up.
+    detached: true,
+  })
+  const closeChannel = () => {
+    if (child.connected) child.disconnect()
+  }
+  signal.addEventListener('abort', closeChannel)
+
+  let result: JobResult | undefined
+  child.on('message', (event: JobEvent) => {
+    if (event.type !== 'result') return forwardEvent(event, context)
+    result = event
+    closeChannel()
+  })
+  child.send(task)
+  await once(child, 'exit')
+
+  signal.throwIfAborted()
+  if (!result) throw new Error(`The job process exited with ${child.signalCode ?? child.exitCode}`)
+  if (result.error) throw new BounceError(result.error)
+  return result.plan
+}
+
+function forwardEvent(event: Exclude<JobEvent, JobResult>, context: JobContext) {
+  switch (event.type) {
+    case 'project':
+      return context.reportProject(event.value)
+    case 'validation':
+      return context.reportValidation(event.value)
+    case 'routing':
+      return context.reportRouting(event.value)
+    case 'progress':
+      return context.reportProgress(event.value)
+  }
+}

@@ -1,0 +1,139 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import type { BounceKind } from '@levare/shared/protocol'
+import { BounceError, type JobContext } from '../bounceEngine'
+import type { BounceSettings } from '../bounceSettings'
+import { assertOutputsAbsent, publishOutput } from '../output/exportDirectory'
+import { checkOutputLevels, type OutputLevel } from '../output/outputLevels'
+import { measureWavFile } from '../output/wavFile'
+import { runExporter, type ExporterResult } from './exporter'
+import { computeFingerprint } from './fingerprint'
+import type { Command } from './installation'
+import { planRounds } from './rounds'
+import { copyWritableFiles, createScratchDirectory } from './scratchProject'
+import { loadSession, type Session } from './session/session'
+import { readSessionFile } from './session/sessionFile'
+import { renderSnapshot } from './snapshot'
+import { getRenderedRoutes } from './stemPath'
+
+const SNAPSHOT_FILE_NAME = 'Levare bounce.ardour'
+
+/** What a preflight decided. The rounds follow from the project, which `fingerprint` pins. */
+export type RunPlan = {
+  kind: BounceKind
+  projectFile: string
+  fingerprint: string
+  exportCommand: Command
+  bitDepth: BounceSettings['bitDepth']
+  exportDirectory: string
+  fileNames: string[]
+}
+
+export async function exportFiles(plan: RunPlan, context: JobContext): Promise<void> {
+  const { exportCommand, bitDepth, exportDirectory, fileNames } = plan
+  const { session, rounds, assertAudioUnchanged } = await reopenProject(plan)
+  assertOutputsAbsent(exportDirectory, fileNames)
+
+  await runInTemporaryDirectories(exportDirectory, async (scratchDirectory, stagingDirectory) => {
+    await copyWritableFiles(session, scratchDirectory)
+    const snapshotFile = path.join(scratchDirectory, SNAPSHOT_FILE_NAME)
+    const levels: OutputLevel[] = []
+
+    for (const [index, round] of rounds.entries()) {
+      const fileName = fileNames[index] ?? ''
+      const roundIndex = index + 1
+      const outputFile = path.join(stagingDirectory, `round-${roundIndex}.wav`)
+      const reportRoundProgress = (fraction: number) =>
+        context.reportProgress({ roundIndex, fraction: (index + fraction) / rounds.length })
+
+      reportRoundProgress(0)
+      await writeFile(snapshotFile, renderSnapshot(session, round))
+      const result = await runExporter({
+        command: exportCommand,
+        snapshotFile,
+        outputFile,
+        bitDepth,
+        signal: context.signal,
+        onProgress: reportRoundProgress,
+      })
+      const { peak } = await verifyOutput({ session, result, outputFile, fileName })
+      assertAudioUnchanged()
+      await publishOutput(outputFile, exportDirectory, fileName)
+
+      levels.push({ fileName, peak })
+      checkOutputLevels(levels, bitDepth).forEach(context.reportValidation)
+    }
+  })
+}
+
+async function reopenProject(plan: RunPlan) {
+  const session = loadSession(await readSessionFile(plan.projectFile))
+  const rounds = planRounds(session, plan.kind)
+  const regions = getRenderedRoutes(session, rounds).flatMap((route) => route.regions)
+  const sources = session.media.getRegionSources(regions)
+  if (computeFingerprint(session.text, sources) !== plan.fingerprint) {
+    throw new BounceError({ code: 'projectChanged' })
+  }
+
+  // Everything else is copied, so the user can keep working. Audio is read in place, and Ardour
+  // renders silence without an error if a drive is disconnected.
+  const audioSources = sources.filter(({ type }) => type === 'audio')
+  const audioFingerprint = computeFingerprint('', audioSources)
+  function assertAudioUnchanged() {
+    if (computeFingerprint('', audioSources) !== audioFingerprint) {
+      throw new BounceError({ code: 'projectChanged' })
+    }
+  }
+  return { session, rounds, assertAudioUnchanged }
+}
+
+/** The staging directory is inside `exportDirectory`, so that publishing a file is one rename. */
+async function runInTemporaryDirectories(
+  exportDirectory: string,
+  runTask: (scratchDirectory: string, stagingDirectory: string) => Promise<void>,
+) {
+  const removeDirectory = (directory: string) =>
+    rm(directory, { recursive: true, force: true, maxRetries: 3 })
+
+  const stagingDirectory = await mkdir(exportDirectory, { recursive: true })
+    .then(() => mkdtemp(path.join(exportDirectory, '.levare-')))
+    .catch((cause: unknown) => {
+      const params = { path: exportDirectory }
+      throw new BounceError({ code: 'directoryNotWritable', params }, { cause })
+    })
+  try {
+    const scratchDirectory = await createScratchDirectory()
+    await runTask(scratchDirectory, stagingDirectory).finally(() =>
+      removeDirectory(scratchDirectory),
+    )
+  } finally {
+    await removeDirectory(stagingDirectory)
+  }
+}
+
+type RoundOutput = {
+  session: Session
+  result: ExporterResult
+  outputFile: string
+  fileName: string
+}
+
+/** Ardour also exits with 0 after a failed export, so the file itself is checked. */
+async function verifyOutput({ session, result, outputFile, fileName }: RoundOutput) {
+  if (result.status === 'stalled') {
+    const params = { fileName, seconds: result.timeoutMs / 1_000 }
+    throw new BounceError({ code: 'exportStalled', params })
+  }
+  const measurement = await measureWavFile(outputFile).catch(() => undefined)
+  const isComplete = measurement && measurement.frameCount >= getMinFrameCount(session)
+  if (result.status === 'failed' || !isComplete) {
+    throw new BounceError({ code: 'exportFailed', params: { fileName } })
+  }
+  return measurement
+}
+
+function getMinFrameCount({ range, sampleRate }: Session): number {
+  if (!range || range.isEstimated) return 1
+  // Ardour rounds each marker to a whole frame.
+  return Math.floor(range.durationSeconds * sampleRate) - 1
+}
