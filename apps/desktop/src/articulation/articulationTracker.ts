@@ -1,0 +1,85 @@
+import { EventEmitter, once } from 'node:events'
+import type { Articulation } from '../server/ArticulationSource'
+import type { ArticulationSet } from './articulationSet'
+import { isSameTrigger, parseTriggerEvent, type TriggerEvent } from './trigger'
+
+export type ArticulationSelection = { setId?: string; techniqueId?: string }
+export type ArticulationTracker = ReturnType<typeof createArticulationTracker>
+
+/** Follows the current set and, as a sampler does, the last technique of every set. */
+export function createArticulationTracker(initialSets: ArticulationSet[]) {
+  const events = new EventEmitter<{ change: []; trigger: [TriggerEvent] }>()
+  const techniqueIdsBySetId = new Map<string, string>()
+  let sets = initialSets
+  let selectedSetId: string | undefined
+
+  function findCurrent() {
+    const set = sets.find(({ id }) => id === selectedSetId) ?? sets[0]
+    const technique = set?.techniques.find(({ id }) => id === techniqueIdsBySetId.get(set.id))
+    return { set, technique }
+  }
+
+  function getSelection(): ArticulationSelection {
+    const { set, technique } = findCurrent()
+    return { setId: set?.id, techniqueId: technique?.id }
+  }
+
+  function getArticulation(): Articulation {
+    const { set, technique } = findCurrent()
+    return { articulationSet: set?.name ?? '', technique: technique?.name ?? '' }
+  }
+
+  function emitIfChanged(previous: Articulation) {
+    const { articulationSet, technique } = getArticulation()
+    if (articulationSet !== previous.articulationSet || technique !== previous.technique) {
+      events.emit('change')
+    }
+  }
+
+  function selectArticulation(setId: string, techniqueId?: string) {
+    const previous = getArticulation()
+    selectedSetId = setId
+    if (techniqueId !== undefined) techniqueIdsBySetId.set(setId, techniqueId)
+    emitIfChanged(previous)
+  }
+
+  function replaceSets(nextSets: ArticulationSet[]) {
+    const previous = getArticulation()
+    sets = nextSets
+    emitIfChanged(previous)
+  }
+
+  function handleMidiMessage(message: number[]) {
+    const event = parseTriggerEvent(message)
+    if (!event) return
+    events.emit('trigger', event)
+
+    // Of several sets on one channel, the current one stays selected.
+    const set = [findCurrent().set, ...sets].find((set) => set?.channel === event.channel)
+    const technique = set?.techniques.find(({ trigger }) => isSameTrigger(trigger, event.trigger))
+    // Any note identifies the track being played. Other CCs do not: a DAW may echo the mappings.
+    if (set && (technique || event.trigger.kind === 'note')) {
+      selectArticulation(set.id, technique?.id)
+    }
+  }
+
+  async function waitForTrigger(signal?: AbortSignal): Promise<TriggerEvent> {
+    const [event] = (await once(events, 'trigger', { signal })) as [TriggerEvent]
+    return event
+  }
+
+  function subscribe(listener: () => void) {
+    events.on('change', listener)
+    return () => void events.off('change', listener)
+  }
+
+  return {
+    getArticulation,
+    getSelection,
+    selectArticulation,
+    replaceSets,
+    handleMidiMessage,
+    waitForTrigger,
+    subscribe,
+  }
+}

@@ -1,0 +1,34 @@
+import { mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { listDirectory } from './listDirectory'
+
+let directory
+
+beforeAll(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'levare cues-'))
+  for (const name of ['Cue 10', 'Cue 2', '.cache']) mkdirSync(path.join(directory, name))
+  for (const name of ['Reel.ardour', 'Reel.ardour.bak'])
+    writeFileSync(path.join(directory, name), '')
+  symlinkSync(path.join(directory, 'Cue 2'), path.join(directory, 'Link'))
+  symlinkSync(path.join(directory, 'absent'), path.join(directory, 'Broken link'))
+})
+afterAll(() => rmSync(directory, { recursive: true }))
+
+it('lists projects, then visible directories in natural order', async () => {
+  const { entries } = await listDirectory(directory)
+
+  expect(entries.map(({ name }) => name)).toEqual(['Reel.ardour', 'Cue 2', 'Cue 10', 'Link'])
+})
+
+it('lists the directory of a file', async () => {
+  expect(await listDirectory(path.join(directory, 'Reel.ardour'))).toMatchObject({ directory })
+})
+
+it('accepts a path pasted with quotes and spaces', async () => {
+  expect(await listDirectory(` "${directory}/" `)).toMatchObject({ directory })
+})
+
+it('reports a path that does not exist', async () => {
+  expect(await listDirectory(path.join(directory, 'absent'))).toEqual({ error: 'notFound' })
+})
