@@ -1,0 +1,66 @@
+import { bounceKindSchema, isRunningPhase, type BounceJob } from '@levare/shared/protocol'
+import { Play, X } from 'lucide-react'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { hostApi, trackRequest, usePreferences } from '../../stores/consoleStore'
+import { Button } from '../ui/Button'
+import { ConfirmDialog } from '../ui/ConfirmDialog'
+
+function CancelAction({ job }: { job: BounceJob }) {
+  const { t } = useTranslation()
+  const [isConfirming, setIsConfirming] = useState(false)
+  const cancelJob = () => trackRequest(hostApi.cancelJob.mutate(job.id))
+
+  return (
+    <>
+      <Button
+        variant="dangerOutline"
+        icon={X}
+        onClick={job.phase === 'runRunning' ? () => setIsConfirming(true) : cancelJob}
+      >
+        {t('actions.cancel')}
+      </Button>
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('bouncer.cancelTitle')}
+          message={t('bouncer.cancelMessage')}
+          confirmLabel={t('bouncer.cancelRun')}
+          dismissLabel={t('bouncer.keepRunning')}
+          onConfirm={cancelJob}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  )
+}
+
+type Props = { job: BounceJob | null }
+
+export function JobActions({ job }: Props) {
+  const { t } = useTranslation()
+  const { projectFile } = usePreferences().bounce
+  if (job && isRunningPhase(job.phase)) return <CancelAction job={job} />
+
+  return (
+    <div className="grid gap-2 @sm:grid-cols-2">
+      {bounceKindSchema.options.map((kind) => (
+        <Button
+          key={kind}
+          disabled={!projectFile}
+          onClick={() => trackRequest(hostApi.startPreflight.mutate(kind))}
+        >
+          {t('bouncer.preflight')} {t(`bouncer.kinds.${kind}`)}
+        </Button>
+      ))}
+      <Button
+        variant="primary"
+        icon={Play}
+        className="col-span-full"
+        disabled={job?.phase !== 'preflightPassed'}
+        onClick={() => job && trackRequest(hostApi.startRun.mutate(job.id))}
+      >
+        {t('bouncer.startRun')}
+      </Button>
+    </div>
+  )
+}

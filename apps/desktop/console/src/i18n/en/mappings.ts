@@ -1,0 +1,100 @@
+export const modes = { sensor: 'Sensor', ar: 'AR', combo: 'Combo' }
+
+export const axes = {
+  pitch: 'Pitch',
+  roll: 'Roll',
+  yaw: 'Yaw',
+  x: 'X',
+  y: 'Y',
+  z: 'Z',
+  ax: 'Accel. X',
+  ay: 'Accel. Y',
+  az: 'Accel. Z',
+}
+
+export const axisDescriptions = {
+  pitch: 'Pitch: tilt up',
+  roll: 'Roll: tilt right',
+  yaw: 'Yaw: turn right',
+  x: 'X: move right (AR)',
+  y: 'Y: move up (AR)',
+  z: 'Z: move toward you (AR)',
+  ax: 'Accel. X: flick sideways',
+  ay: 'Accel. Y: flick forward',
+  az: 'Accel. Z: flick up',
+}
+
+export const presets = {
+  title: 'Preset',
+  active: 'Active preset',
+  create: 'New preset',
+  duplicate: 'Duplicate preset',
+  rename: 'Rename preset',
+  delete: 'Delete preset',
+  deleteMessage: 'All of its mappings are deleted too. This cannot be undone.',
+  nameTaken: 'Another preset has this name.',
+}
+
+export const mappings = {
+  title: 'Mappings',
+  notStreaming: 'No phone is streaming.',
+  live: 'Live input',
+  liveHint: 'Tap “Start streaming” on your phone to see its movement here.',
+  trackingLost: 'Tracking lost – move slowly, add light',
+  emptyTitle: 'This preset has no mappings.',
+  emptyDescription: 'A mapping turns one movement, or a blend of several, into a MIDI controller.',
+  add: 'Add mapping',
+  newLabel: 'New mapping',
+  deleteMessage: 'This cannot be undone. To silence it for now, mute it instead.',
+  mute: 'Mute',
+  solo: 'Solo',
+  soloHint: 'Solo (S) sends only that controller, so your DAW’s MIDI learn picks the right one.',
+  inactive: {
+    muted: 'Muted',
+    otherSolo: 'Not in solo',
+    otherMode: 'Other mode',
+    targetInUse: 'Target in use',
+  },
+  label: 'Label',
+  source: 'Source',
+  axis: 'Movement',
+  weight: 'Weight',
+  addAxis: 'Blend in a movement',
+  removeAxis: 'Remove {{name}}',
+  inputRange: 'Input range',
+  inputRangeHint: 'As on the meters, 1 is a tilt of 90°, a turn of 180°, 1 m or 1 g.',
+  from: 'From',
+  to: 'To',
+  response: 'Response',
+  curve: 'Curve',
+  curves: {
+    linear: 'Linear',
+    exponential: 'Exponential',
+    logarithmic: 'Logarithmic',
+    sCurve: 'S-curve',
+  },
+  deadZone: 'Dead zone',
+  invert: 'Invert',
+  target: 'Target',
+  message: 'MIDI message',
+  targetTypes: { cc: 'CC', cc14: '14-bit CC', pitchBend: 'Pitch bend' },
+  targetSummaries: {
+    cc: 'CC {{controller}} · Ch. {{channel}}',
+    cc14: 'CC {{controller}} (14-bit) · Ch. {{channel}}',
+    pitchBend: 'Pitch bend · Ch. {{channel}}',
+  },
+  outputMin: 'Output from',
+  outputMax: 'Output to',
+  reset: 'Reset when streaming stops',
+  resetValue: 'Reset to',
+  pitchBendHint: 'Pitch bend returns to its center, 8192, when streaming stops.',
+}
+
+export const calibration = {
+  start: 'Calibrate',
+  title: 'Calibrate “{{name}}”',
+  instruction: 'Move your phone slowly from one end of a comfortable gesture to the other.',
+  now: 'Now',
+  waiting: 'Start streaming on your phone, in a mode that sends this movement.',
+  apply: 'Use this range',
+}

@@ -1,0 +1,26 @@
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/
+
+/** Accepts a decimal comma and a typographic minus. Returns `NaN` for any other non-number. */
+export function parseNumber(text: string): number {
+  const normalizedText = text.trim().replace(',', '.').replace(/[−–]/, '-')
+  return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : NaN
+}
+
+export function formatNumber(value: number, language: string): string {
+  return value.toLocaleString(language, { maximumFractionDigits: 3, useGrouping: false })
+}
+
+/** Formats a live value at a constant width, as in `+0.18` and `−0.21`. */
+export function formatReading(value: number, language: string): string {
+  return value
+    .toLocaleString(language, {
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 2,
+      signDisplay: 'exceptZero',
+    })
+    .replace('-', '−')
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value))
+}

@@ -1,0 +1,54 @@
+import { mkdirSync, writeFileSync } from 'node:fs'
+import path from 'node:path'
+import { getActivePreset } from '@levare/desktop/src/settings/settings'
+import { connectTestPhone } from '@levare/desktop/src/server/testing/testPhone'
+import {
+  createDesktopEnvironment,
+  type DesktopEnvironment,
+  type TestDesktop,
+} from '@levare/desktop/src/testing/testDesktop'
+import { test as baseTest, type Page } from '@playwright/test'
+
+export { expect } from '@playwright/test'
+
+export const test = baseTest.extend<{ environment: DesktopEnvironment; desktop: TestDesktop }>({
+  async environment({ page }, provide) {
+    const environment = createDesktopEnvironment()
+    await provide(environment)
+    await page.close()
+    await environment.dispose()
+  },
+  desktop: async ({ environment }, provide) => provide(await environment.startDesktop()),
+})
+
+export async function openConsole(page: Page, desktop: TestDesktop, pageName = '') {
+  await page.goto(`${desktop.consoleUrl}/${pageName}`)
+  await page.getByRole('navigation').waitFor()
+}
+
+export function getSavedMappings(desktop: TestDesktop) {
+  return getActivePreset(desktop.services.getPreferences()).mappings
+}
+
+/** Creates `Scores/3M2_Chase/3M2_Chase.ardour` with a few sibling directories, and returns its path. */
+export function createProjectFile({ dataDirectory }: DesktopEnvironment): string {
+  const projectDirectory = path.join(dataDirectory, 'Scores', '3M2_Chase')
+  for (const name of ['export', 'interchange', 'plugins']) {
+    mkdirSync(path.join(projectDirectory, name), { recursive: true })
+  }
+  const projectFile = path.join(projectDirectory, '3M2_Chase.ardour')
+  writeFileSync(projectFile, '')
+  return projectFile
+}
+
+export async function requestPairing(desktop: TestDesktop) {
+  const phone = await connectTestPhone(desktop.port)
+  await phone.sendRequest('pair', { deviceName: 'Mara’s iPhone' })
+}
+
+export async function lockPairing(desktop: TestDesktop) {
+  const phone = await connectTestPhone(desktop.port)
+  while (desktop.services.hostServer.getPairingState().status === 'ready') {
+    await phone.sendRequest('pair', { deviceName: 'iPhone', code: 'wrong' })
+  }
+}
