@@ -24,6 +24,13 @@ export const textVariants = {
   controlLarge: { fontFamily: fontFamilies.sansSemiBold, fontSize: 18, lineHeight: 24 },
   tag: {
     fontFamily: fontFamilies.sansSemiBold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.2,
+    textTransform: 'uppercase',
+  },
+  tabLabel: {
+    fontFamily: fontFamilies.sansSemiBold,
     fontSize: 11,
     lineHeight: 14,
     letterSpacing: 0.4,
@@ -34,3 +41,13 @@ export const textVariants = {
 } as const
 
 export type TextVariant = keyof typeof textVariants
+
+/** Limits on the system's text scale, for variants that start large or sit in fixed chrome. */
+export const maxTextScales: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+  tabLabel: 1,
+}
+
+export const DEFAULT_MAX_TEXT_SCALE = 2

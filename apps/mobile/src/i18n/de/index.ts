@@ -1,4 +1,23 @@
 import { germanBounceText } from '@levare/shared/bounce-text'
+import { bouncer } from './bouncer'
+import { common } from './common'
+import { connect } from './connect'
+import { connection } from './connection'
+import { motion } from './motion'
 import { notifications } from './notifications'
+import { pairing } from './pairing'
+import { routing } from './routing'
+import { settings } from './settings'
 
-export const german = { bounceText: germanBounceText, notifications }
+export const german = {
+  bounceText: germanBounceText,
+  bouncer,
+  common,
+  connect,
+  connection,
+  motion,
+  notifications,
+  pairing,
+  routing,
+  settings,
+}

@@ -1,4 +1,23 @@
 import { englishBounceText } from '@levare/shared/bounce-text'
+import { bouncer } from './bouncer'
+import { common } from './common'
+import { connect } from './connect'
+import { connection } from './connection'
+import { motion } from './motion'
 import { notifications } from './notifications'
+import { pairing } from './pairing'
+import { routing } from './routing'
+import { settings } from './settings'
 
-export const english = { bounceText: englishBounceText, notifications }
+export const english = {
+  bounceText: englishBounceText,
+  bouncer,
+  common,
+  connect,
+  connection,
+  motion,
+  notifications,
+  pairing,
+  routing,
+  settings,
+}

@@ -1,0 +1,92 @@
+import { bounceKindSchema, isRunningPhase } from '@levare/shared/protocol'
+import { spacing } from '@levare/shared/theme'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useAppStore } from '../../hooks/useApplication'
+import { canStartRun } from '../../stores/bounceStore'
+import { ScreenFooter } from '../layout/Screen'
+import { Button } from '../ui/Button'
+import { ConfirmationSheet } from '../ui/ConfirmationSheet'
+import { CircleAlertIcon, PlayIcon, XIcon } from '../ui/icons'
+import { Notice } from '../ui/Notice'
+
+function StartActions() {
+  const { t } = useTranslation()
+  const bounce = useAppStore('bounce', (state) => state)
+
+  return (
+    <>
+      <View style={styles.preflightRow}>
+        {bounceKindSchema.options.map((kind) => (
+          <Button
+            key={kind}
+            label={t(`bouncer.actions.${kind}`)}
+            isDisabled={!bounce.isCurrent}
+            isLoading={bounce.pendingRequest === kind}
+            onPress={() => bounce.startPreflight(kind)}
+            style={styles.preflightButton}
+          />
+        ))}
+      </View>
+      <Button
+        variant="primary"
+        icon={PlayIcon}
+        label={t('bouncer.actions.run')}
+        isDisabled={!canStartRun(bounce)}
+        isLoading={bounce.pendingRequest === 'run'}
+        onPress={bounce.startRun}
+      />
+    </>
+  )
+}
+
+export function JobActions() {
+  const { t } = useTranslation()
+  const { job, isCurrent, pendingRequest, requestError, cancelJob, dismissRequestError } =
+    useAppStore('bounce', (state) => state)
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false)
+
+  function answerConfirmation(isConfirmed: boolean) {
+    setIsConfirmingCancel(false)
+    if (isConfirmed) cancelJob()
+  }
+
+  return (
+    <>
+      <ScreenFooter>
+        {requestError && (
+          <Notice
+            icon={CircleAlertIcon}
+            message={t(`bouncer.requestErrors.${requestError}`)}
+            action={{ label: t('common.dismiss'), onPress: dismissRequestError }}
+          />
+        )}
+        {isRunningPhase(job?.phase) ? (
+          <Button
+            variant="dangerOutline"
+            icon={XIcon}
+            label={t('bouncer.actions.cancel')}
+            isDisabled={!isCurrent}
+            isLoading={pendingRequest === 'cancel'}
+            onPress={job?.phase === 'runRunning' ? () => setIsConfirmingCancel(true) : cancelJob}
+          />
+        ) : (
+          <StartActions />
+        )}
+      </ScreenFooter>
+      {isConfirmingCancel && (
+        <ConfirmationSheet
+          text={t('bouncer.cancelRun', { returnObjects: true })}
+          isObsolete={job?.phase !== 'runRunning'}
+          onAnswer={answerConfirmation}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  preflightRow: { flexDirection: 'row', gap: spacing.sm },
+  preflightButton: { flexGrow: 1, flexShrink: 1 },
+})

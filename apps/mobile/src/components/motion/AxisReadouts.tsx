@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useDecimalFormat } from '../../hooks/useDecimalFormat'
+import { axisAppearances, type Axis } from '../../theme/axes'
+import { Text } from '../ui/Text'
+import { useSampledReading } from './useReading'
+
+type Props = { axes: readonly Axis[] }
+
+/** Half of the last displayed digit: anything smaller shows as zero, without a sign. */
+const ZERO_THRESHOLD = 0.005
+const NO_BREAK_SPACE = '\u00a0'
+
+function getSign(value: number): string {
+  if (Math.abs(value) < ZERO_THRESHOLD) return NO_BREAK_SPACE
+  return value > 0 ? '+' : '−'
+}
+
+export function AxisReadouts({ axes }: Props) {
+  const { t } = useTranslation()
+  const decimalFormat = useDecimalFormat()
+  const reading = useSampledReading()
+
+  return axes.map((axis) => {
+    const unit = axisAppearances[axis].isPosition ? ' m' : ''
+    const valueText = `${getSign(reading[axis])}${decimalFormat.format(Math.abs(reading[axis]))}${unit}`
+    return (
+      <Text
+        key={axis}
+        variant="mono"
+        aria-label={`${t(`common.axes.${axis}`)} ${valueText.trim()}`}
+        style={styles.readout}
+      >
+        {valueText}
+      </Text>
+    )
+  })
+}
+
+const styles = StyleSheet.create({
+  readout: { paddingVertical: 2, textAlign: 'right' },
+})

@@ -1,0 +1,47 @@
+import type { MotionMode } from '@levare/shared/protocol'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { SharedValue } from 'react-native-reanimated'
+import type { MotionReading } from '../../stores/motionStore'
+import { AttitudeIndicator } from './AttitudeIndicator'
+import { PositionIndicator } from './PositionIndicator'
+
+type Props = { mode: MotionMode; reading: SharedValue<MotionReading> }
+
+const MIN_SIZE = 72
+const MAX_SIZE = 480
+
+/** Takes the height that the rest of the screen leaves, and fits the mode's indicators into it. */
+export function Indicators({ mode, reading }: Props) {
+  const [bounds, setBounds] = useState({ width: MIN_SIZE * 2, height: MIN_SIZE })
+  const indicatorCount = mode === 'combo' ? 2 : 1
+  const size = Math.max(
+    MIN_SIZE,
+    Math.floor(Math.min(bounds.height, bounds.width / indicatorCount, MAX_SIZE)),
+  )
+
+  return (
+    <View
+      aria-hidden
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
+    >
+      <View style={styles.row}>
+        {mode !== 'ar' && <AttitudeIndicator size={size} reading={reading} />}
+        {mode !== 'sensor' && <PositionIndicator size={size} reading={reading} />}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, minHeight: MIN_SIZE },
+  // Out of flow, so that the indicators' size never feeds back into the measured height.
+  row: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
+})

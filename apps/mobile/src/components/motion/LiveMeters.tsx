@@ -1,0 +1,33 @@
+import { spacing } from '@levare/shared/theme'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useAppStore } from '../../hooks/useApplication'
+import { usePreference } from '../../hooks/usePreference'
+import { AxisMeters } from './AxisMeters'
+import { HoldPad } from './HoldPad'
+import { Indicators } from './Indicators'
+import { useSharedReading } from './useReading'
+
+type Props = { children?: ReactNode }
+
+/** The indicators and bars, above `children`. With "Hold to send" they become the touch pad. */
+export function LiveMeters({ children }: Props) {
+  const reading = useSharedReading()
+  const mode = useAppStore('motion', (state) => state.activeMode)
+  const isStreaming = useAppStore('motion', (state) => state.streamingStatus === 'streaming')
+  const [holdToSend] = usePreference('holdToSend')
+
+  const meters = (
+    <View style={styles.meters}>
+      <Indicators mode={mode} reading={reading} />
+      <AxisMeters mode={mode} reading={reading} />
+      {children}
+    </View>
+  )
+
+  return holdToSend && isStreaming ? <HoldPad>{meters}</HoldPad> : meters
+}
+
+const styles = StyleSheet.create({
+  meters: { flexGrow: 1, gap: spacing.md },
+})

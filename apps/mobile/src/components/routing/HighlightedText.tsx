@@ -1,0 +1,35 @@
+import type { ColorToken, TextVariant } from '@levare/shared/theme'
+import { splitByMatches } from '../../services/bounce/routingSearch'
+import { createThemedStyles } from '../../theme/styles'
+import { Text } from '../ui/Text'
+
+type Props = { text: string; query: string; variant: TextVariant; color?: ColorToken }
+
+export function HighlightedText({ text, query, variant, color }: Props) {
+  const styles = useStyles()
+
+  return (
+    <Text variant={variant} color={color} style={styles.text}>
+      {splitByMatches(text, query).map((part, index) =>
+        part.isMatch ? (
+          <Text
+            key={index}
+            testID="search-match"
+            variant={variant}
+            color="onWarning"
+            style={styles.match}
+          >
+            {part.text}
+          </Text>
+        ) : (
+          part.text
+        ),
+      )}
+    </Text>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  text: { flexShrink: 1 },
+  match: { backgroundColor: colors.warning },
+}))

@@ -1,0 +1,93 @@
+import {
+  fontFamilies,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  type ColorToken,
+} from '@levare/shared/theme'
+import { useIsFocused } from '@react-navigation/native'
+import { Pressable, View } from 'react-native'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { createThemedStyles, selectStyles } from '../../theme/styles'
+import { Icon } from './Icon'
+import type { LucideIcon } from './icons'
+import { Text } from './Text'
+
+type Tone = 'info' | 'warning' | 'danger'
+
+type Props = {
+  icon: LucideIcon
+  title?: string
+  message: string
+  tone?: Tone
+  /** The whole notice is its touch target. */
+  action?: { label: string; onPress: () => void }
+}
+
+const CONTENT_COLORS: Record<Tone, ColorToken> = {
+  info: 'text',
+  warning: 'onWarning',
+  danger: 'onDanger',
+}
+
+export function Notice({ icon, title, message, tone = 'warning', action }: Props) {
+  const styles = useStyles()
+  const color = CONTENT_COLORS[tone]
+  useAnnouncement(useIsFocused() ? message : undefined)
+
+  const content = (
+    <>
+      <Icon icon={icon} color={color} />
+      <View style={styles.texts}>
+        {title !== undefined && (
+          <Text variant="control" color={color}>
+            {title}
+          </Text>
+        )}
+        <Text variant="detail" color={color}>
+          <Text variant="detail" color={color}>
+            {message}
+          </Text>
+          {action && ' '}
+          {action && (
+            <Text variant="detail" color={color} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          )}
+        </Text>
+      </View>
+    </>
+  )
+
+  if (!action)
+    return (
+      <View accessible style={selectStyles(styles, 'notice', tone)}>
+        {content}
+      </View>
+    )
+  return (
+    <Pressable
+      role="button"
+      onPress={() => action.onPress()}
+      style={({ pressed }) => selectStyles(styles, 'notice', tone, { pressed })}
+    >
+      {content}
+    </Pressable>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  info: { backgroundColor: colors.surfaceVariant },
+  warning: { backgroundColor: colors.warning },
+  danger: { backgroundColor: colors.danger },
+  pressed: { opacity: 0.8 },
+  texts: { flex: 1 },
+  actionLabel: { fontFamily: fontFamilies.sansSemiBold, textDecorationLine: 'underline' },
+}))

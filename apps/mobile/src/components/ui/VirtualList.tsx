@@ -1,0 +1,36 @@
+import { spacing } from '@levare/shared/theme'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useEffect, useRef, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { ListCell } from './List'
+
+type Props<Item> = { items: Item[]; renderRow: (item: Item) => ReactNode }
+
+export function VirtualList<Item>({ items, renderRow }: Props<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null)
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [items])
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={({ item, index }) => (
+        <ListCell index={index} rowCount={items.length}>
+          {renderRow(item)}
+        </ListCell>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+})

@@ -1,0 +1,50 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BrandHeader } from '../components/connect/BrandHeader'
+import { DriftingShapes } from '../components/connect/DriftingShapes'
+import { NetworkHostsSection } from '../components/connect/NetworkHostsSection'
+import { SavedHostsSection } from '../components/connect/SavedHostsSection'
+import { ConnectionNotice } from '../components/connection/ConnectionNotice'
+import { Screen, ScreenBody, ScreenFooter } from '../components/layout/Screen'
+import { StorageNotice } from '../components/layout/StorageNotice'
+import { PairingSheet } from '../components/pairing/PairingSheet'
+import { Button } from '../components/ui/Button'
+import { PlusIcon } from '../components/ui/icons'
+import { useAppStore } from '../hooks/useApplication'
+
+export function ConnectScreen() {
+  const { t } = useTranslation()
+  const isPairing = useAppStore('pairing', (state) => state.step.name !== 'idle')
+  const closePairing = useAppStore('pairing', (state) => state.closePairing)
+  const [isAddingManually, setIsAddingManually] = useState(false)
+
+  function closePairingSheet() {
+    setIsAddingManually(false)
+    closePairing()
+  }
+
+  return (
+    <>
+      <DriftingShapes />
+      <Screen>
+        <StorageNotice />
+        <ScreenBody>
+          <BrandHeader />
+          <ConnectionNotice />
+          <SavedHostsSection />
+          <NetworkHostsSection />
+        </ScreenBody>
+        <ScreenFooter>
+          <Button
+            icon={PlusIcon}
+            label={t('connect.addManually')}
+            onPress={() => setIsAddingManually(true)}
+          />
+        </ScreenFooter>
+      </Screen>
+      {(isPairing || isAddingManually) && (
+        <PairingSheet hasAddressForm={isAddingManually} onClose={closePairingSheet} />
+      )}
+    </>
+  )
+}
