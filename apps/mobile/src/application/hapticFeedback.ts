@@ -4,7 +4,7 @@ import { isStreamingStarted } from '../services/motion/streamingControl'
 
 /** Plays a haptic for each change that a performer must notice without looking at the phone. */
 export function startHapticFeedback({ haptics, appState }: DeviceServices, services: Services) {
-  const { streaming, motionEngine, pairing, connection } = services
+  const { streaming, motionEngine, pairing } = services
 
   function playEffect(effect: HapticEffect) {
     if (appState.isForeground()) haptics.play(effect)
@@ -38,11 +38,11 @@ export function startHapticFeedback({ haptics, appState }: DeviceServices, servi
     },
   )
 
-  connection.state.subscribe(
-    ({ status }) => status,
+  // Only while streaming, since the connection is also lost whenever the app has been suspended.
+  streaming.state.subscribe(
+    ({ streamingStatus }) => streamingStatus,
     (status, previousStatus) => {
-      const isLost = status === 'reconnecting' || status === 'error'
-      if (previousStatus === 'connected' && isLost) playEffect('error')
+      if (previousStatus === 'streaming' && status === 'waiting') playEffect('error')
     },
   )
 }

@@ -1,8 +1,8 @@
+import { Mutex } from 'async-mutex'
 import type { i18n as I18n } from 'i18next'
 import { shallow } from 'zustand/vanilla/shallow'
 import type { BackgroundTask, BackgroundTaskProgress } from '../../device/background'
 import type { AppState } from '../../device/DeviceServices'
-import { createTaskQueue } from '../taskQueue'
 import type { BounceRequests } from './bounceRequests'
 import type { JobMonitor } from './jobMonitor'
 import type { JobTracker } from './jobTracker'
@@ -20,7 +20,7 @@ type Dependencies = {
 /** Holds the background task exactly while a job is monitored, and shows its progress there. */
 export function createBackgroundTaskHolder(dependencies: Dependencies) {
   const { i18n, backgroundTask, appState, jobTracker, jobMonitor, bounceRequests } = dependencies
-  const enqueueTask = createTaskQueue()
+  const mutex = new Mutex()
   /** Null while the task is not held. */
   let shownProgress: BackgroundTaskProgress | null = null
 
@@ -56,7 +56,7 @@ export function createBackgroundTaskHolder(dependencies: Dependencies) {
 
   /** A call that the system rejects is repeated at the next update or return to the foreground. */
   function updateTask() {
-    enqueueTask(applyMonitoredJob).catch(() => undefined)
+    mutex.runExclusive(applyMonitoredJob).catch(() => undefined)
   }
 
   jobMonitor.state.subscribe(({ monitoredJob }) => monitoredJob, updateTask)

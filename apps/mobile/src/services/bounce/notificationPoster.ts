@@ -1,7 +1,7 @@
+import { Mutex } from 'async-mutex'
 import type { LocalNotification, Notifications } from '../../device/background'
 import type { PreferencesDocument } from '../storage/preferencesDocument'
 import type { PermissionTracker } from '../permissions/permissionTracker'
-import { createTaskQueue } from '../taskQueue'
 
 export type NotificationPoster = ReturnType<typeof createNotificationPoster>
 
@@ -14,11 +14,11 @@ type Dependencies = {
 /** Passes notifications to the system in order, if the preference and the permission allow it. */
 export function createNotificationPoster(dependencies: Dependencies) {
   const { notifications, preferences, permissionTracker } = dependencies
-  const enqueueTask = createTaskQueue()
+  const mutex = new Mutex()
 
   /** A notification that the system rejects is dropped: Bouncer shows the same information. */
   function enqueueCall(call: () => Promise<void>) {
-    enqueueTask(call).catch(() => undefined)
+    mutex.runExclusive(call).catch(() => undefined)
   }
 
   function getAvailability() {

@@ -134,6 +134,7 @@ export function createHostConnection({ createSocket, hostRegistry }: Dependencie
   /** Timers stand still while the app is suspended, and the socket may have died meanwhile. */
   function handleForeground() {
     const { status, lastError } = state.getState()
+    if (status === 'reconnecting') offlineTimer.start(OFFLINE_TIMEOUT_MS)
     if (status === 'connected') session?.restartKeepAlive()
     else if (status !== 'error' || lastError === 'tokenUnreadable') retryConnection()
   }

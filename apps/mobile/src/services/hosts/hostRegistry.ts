@@ -1,9 +1,9 @@
+import { Mutex } from 'async-mutex'
 import type { TokenStorage } from '../../device/DeviceServices'
 import type { HostEndpoint } from '../connection/hostAddress'
 import { createServiceState } from '../serviceState'
 import type { HostsDocument, SavedHost } from '../storage/hostsDocument'
 import type { StorageProblem } from '../storage/storedDocument'
-import { createTaskQueue } from '../taskQueue'
 
 export type HostRegistry = ReturnType<typeof createHostRegistry>
 export type HostDescription = HostEndpoint & { id: string; name: string }
@@ -15,7 +15,7 @@ type TokenResult = { ok: true; token: string | null } | { ok: false }
 export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
   const state = createServiceState<{ problem: StorageProblem }>({ problem: null })
   // A token must not be removed as unused between its write and the write of its host.
-  const enqueueTask = createTaskQueue()
+  const mutex = new Mutex()
 
   function findHost(hostId: string): SavedHost | undefined {
     return hosts.getValue().find((host) => host.id === hostId)
@@ -36,7 +36,7 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
 
   /** Rejects if the keychain fails. A host that is already saved keeps its name and favorite mark. */
   function savePairedHost({ id, name, address, port }: HostDescription, token: string) {
-    return enqueueTask(async () => {
+    return mutex.runExclusive(async () => {
       await tokenStorage.setToken(id, token)
       const changes = { address, port, isPaired: true, lastSeen: new Date().toISOString() }
       hosts.updateValue((savedHosts) =>
@@ -56,7 +56,7 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
   }
 
   function removeUnusedTokens() {
-    void enqueueTask(async () => {
+    void mutex.runExclusive(async () => {
       // Without the stored host list, every token would appear unused.
       if (!hosts.state.getState().isLoaded) return
       try {

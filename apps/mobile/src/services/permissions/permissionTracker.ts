@@ -1,7 +1,7 @@
+import { Mutex } from 'async-mutex'
 import type { PermissionName, Permissions, PermissionStatus } from '../../device/DeviceServices'
 import { createServiceState } from '../serviceState'
 import type { ConsentDocument } from '../storage/consentDocument'
-import { createTaskQueue } from '../taskQueue'
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>
 export type PermissionTracker = ReturnType<typeof createPermissionTracker>
@@ -14,11 +14,11 @@ export function createPermissionTracker({ permissions, consent }: Dependencies) 
     notifications: 'undetermined',
   })
   // Closing a prompt foregrounds the app. The check that follows must not overtake the answer.
-  const enqueueTask = createTaskQueue()
+  const mutex = new Mutex()
 
   /** A failed system call leaves the last known status in place. */
   function runSystemCall(call: () => Promise<void>) {
-    return enqueueTask(call).catch(() => undefined)
+    return mutex.runExclusive(call).catch(() => undefined)
   }
 
   function wasRefused(name: PermissionName) {

@@ -1,7 +1,7 @@
+import { Mutex } from 'async-mutex'
 import { z } from 'zod'
 import type { KeyValueStorage } from '../../device/DeviceServices'
 import { createServiceState } from '../serviceState'
-import { createTaskQueue } from '../taskQueue'
 
 const FORMAT_VERSION = 1
 
@@ -31,7 +31,7 @@ export function createStoredDocument<Value>(options: Options<Value>) {
     isLoaded: false,
     problem: null,
   })
-  const enqueueTask = createTaskQueue()
+  const mutex = new Mutex()
   const changesBeforeLoad: Change<Value>[] = []
   let savedValue = defaultValue
 
@@ -84,19 +84,19 @@ export function createStoredDocument<Value>(options: Options<Value>) {
     const { value, isLoaded } = state.getState()
     if (!isLoaded) changesBeforeLoad.push(change)
     state.setState({ value: change(value) })
-    void enqueueTask(writeDocument)
+    void mutex.runExclusive(writeDocument)
   }
 
   /** Text that is still undecodable moves to `<key>.unreadable`, so that saving works again. */
   function retryStorage() {
-    void enqueueTask(() => readDocument({ canReplaceUnreadable: true }))
-    void enqueueTask(writeDocument)
+    void mutex.runExclusive(() => readDocument({ canReplaceUnreadable: true }))
+    void mutex.runExclusive(writeDocument)
   }
 
   return {
     state,
     getValue: () => state.getState().value,
-    loadValue: () => enqueueTask(() => readDocument({ canReplaceUnreadable: false })),
+    loadValue: () => mutex.runExclusive(() => readDocument({ canReplaceUnreadable: false })),
     updateValue,
     retryStorage,
   }
