@@ -6,6 +6,7 @@ import type { AppState } from '../../device/DeviceServices'
 import type { BounceRequests } from './bounceRequests'
 import type { JobMonitor } from './jobMonitor'
 import type { JobTracker } from './jobTracker'
+import type { NotificationPoster } from './notificationPoster'
 import { describeProgress } from './notificationText'
 
 type Dependencies = {
@@ -15,11 +16,13 @@ type Dependencies = {
   jobTracker: JobTracker
   jobMonitor: JobMonitor
   bounceRequests: BounceRequests
+  notificationPoster: NotificationPoster
 }
 
 /** Holds the background task exactly while a job is monitored, and shows its progress there. */
 export function createBackgroundTaskHolder(dependencies: Dependencies) {
-  const { i18n, backgroundTask, appState, jobTracker, jobMonitor, bounceRequests } = dependencies
+  const { i18n, backgroundTask, appState } = dependencies
+  const { jobTracker, jobMonitor, bounceRequests, notificationPoster } = dependencies
   const mutex = new Mutex()
   /** Null while the task is not held. */
   let shownProgress: BackgroundTaskProgress | null = null
@@ -37,6 +40,8 @@ export function createBackgroundTaskHolder(dependencies: Dependencies) {
   async function releaseTask() {
     if (!shownProgress) return
     const phase = jobTracker.state.getState().job?.phase
+    // iOS may suspend the app as soon as the task ends, which would lose the final notification.
+    await notificationPoster.waitUntilPosted()
     await backgroundTask.stop({ isSuccess: phase === 'completed' || phase === 'preflightPassed' })
     shownProgress = null
   }

@@ -12,16 +12,6 @@ import { createServiceState } from '../serviceState'
 import { createFinishEstimator } from './finishEstimator'
 import { createMilestoneDetector, type Milestone } from './milestones'
 
-const PHASE_ORDER: Record<BounceJob['phase'], number> = {
-  preflightRunning: 0,
-  preflightPassed: 1,
-  runRunning: 2,
-  preflightFailed: 3,
-  completed: 3,
-  cancelled: 3,
-  error: 3,
-}
-
 export type JobTrackerState = {
   job: BounceJob | null
   /** In arrival order. */
@@ -47,6 +37,7 @@ export function createJobTracker(connection: HostConnection) {
     estimatedFinishAtMs: null,
   })
   const events = new EventEmitter<{ milestone: [Milestone] }>()
+  const unstartableJobIds = new Set<string>()
   let estimateFinish = createFinishEstimator()
   let detectMilestones = createMilestoneDetector()
 
@@ -60,6 +51,9 @@ export function createJobTracker(connection: HostConnection) {
   }
 
   function applyJob(job: BounceJob) {
+    if (job.phase !== 'preflightRunning' && job.phase !== 'preflightPassed') {
+      unstartableJobIds.add(job.id)
+    }
     const isNewJob = job.id !== state.getState().job?.id
     state.setState({
       ...(isNewJob && state.getInitialState()),
@@ -69,15 +63,11 @@ export function createJobTracker(connection: HostConnection) {
     })
   }
 
-  /** A job never returns to an earlier phase, so such a state is a stale repeat. */
-  function isStale(update: BounceJob) {
-    const { job, isCurrent } = state.getState()
-    return isCurrent && job?.id === update.id && PHASE_ORDER[update.phase] < PHASE_ORDER[job.phase]
-  }
-
   function applyState(update: BounceState) {
+    // A job never returns to `preflightPassed`. A stale repeat would enable the real run again.
+    if (update.phase === 'preflightPassed' && unstartableJobIds.has(update.id)) return
+
     if (update.phase === 'idle') applyIdleState()
-    else if (isStale(update)) return
     else applyJob(update)
     detectMilestones(update).forEach((milestone) => events.emit('milestone', milestone))
   }
@@ -98,6 +88,7 @@ export function createJobTracker(connection: HostConnection) {
   }
 
   function handleHostChange() {
+    unstartableJobIds.clear()
     estimateFinish = createFinishEstimator()
     detectMilestones = createMilestoneDetector()
     state.setState(state.getInitialState())

@@ -52,5 +52,11 @@ export function createNotificationPoster(dependencies: Dependencies) {
     enqueueCall(() => notifications.cancel(notificationId))
   }
 
-  return { requestPermissionOnce, showNotification, scheduleNotification, cancelNotification }
+  return {
+    requestPermissionOnce,
+    showNotification,
+    scheduleNotification,
+    cancelNotification,
+    waitUntilPosted: () => mutex.waitForUnlock(),
+  }
 }

@@ -26,7 +26,7 @@ const HOSTNAME_PATTERN = /^[a-z\d][a-z\d-]{0,62}(?:\.[a-z\d][a-z\d-]{0,62})*$/
 const NUMERIC_NAME_PATTERN = /(?:^|\.)(?:\d+|0x[\da-f]*)$/
 
 /** Returns the canonical form of an IP address or hostname, or null if `text` is neither. */
-function normalizeAddress(text: string): string | null {
+export function normalizeAddress(text: string): string | null {
   const address = text.trim().replace(/\.$/, '')
   if (IPV4_PATTERN.test(address)) {
     // Number reads leading zeros as decimal, where resolvers would read them as octal.
@@ -48,6 +48,10 @@ export function isLocalAddress(address: string): boolean {
   const ipAddress = ipaddr.parse(address)
   const localRanges = ipAddress.kind() === 'ipv4' ? LOCAL_IPV4_RANGES : LOCAL_IPV6_RANGES
   return localRanges.includes(ipAddress.range())
+}
+
+export function isIpv6Address(address: string): boolean {
+  return address.includes(':')
 }
 
 export function isValidPort(port: number): boolean {
@@ -85,5 +89,5 @@ export function parseHostEndpoint(addressText: string, portText: string): Endpoi
 }
 
 export function formatSocketUrl({ address, port }: HostEndpoint): string {
-  return address.includes(':') ? `ws://[${address}]:${port}/` : `ws://${address}:${port}/`
+  return isIpv6Address(address) ? `ws://[${address}]:${port}/` : `ws://${address}:${port}/`
 }

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'eventemitter3'
 import type { HostDiscovery, ResolvedService } from '../../device/network'
-import { isLocalAddress, isValidPort } from '../connection/hostAddress'
+import { isLocalAddress, isValidPort, normalizeAddress } from '../connection/hostAddress'
 import { createServiceState } from '../serviceState'
 import { createTimer } from '../timer'
 import type { HostDescription } from './hostRegistry'
@@ -22,7 +22,9 @@ export type HostBrowser = ReturnType<typeof createHostBrowser>
 
 /** Returns the addresses of `service` that the app may connect to, best first. */
 function listUsableAddresses(service: ResolvedService): string[] {
-  const addresses = service.addresses.filter(isLocalAddress)
+  const addresses = service.addresses
+    .flatMap((address) => normalizeAddress(address) ?? [])
+    .filter(isLocalAddress)
   return [
     ...addresses.filter((address) => !FALLBACK_ADDRESS_PATTERN.test(address)),
     ...addresses.filter((address) => FALLBACK_ADDRESS_PATTERN.test(address)),
@@ -64,6 +66,7 @@ export function createHostBrowser(hostDiscovery: HostDiscovery) {
   }
 
   function handleError(discoveryStatus: 'denied' | 'failed') {
+    searchTimer.stop()
     hostsById.clear()
     state.setState({ discoveredHosts: [], discoveryStatus })
   }
@@ -81,6 +84,7 @@ export function createHostBrowser(hostDiscovery: HostDiscovery) {
   }
 
   function endSearch() {
+    searchTimer.stop()
     if (state.getState().discoveryStatus === 'searching') {
       state.setState({ discoveryStatus: 'listening' })
     }

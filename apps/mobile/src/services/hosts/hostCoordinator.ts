@@ -1,3 +1,4 @@
+import { isIpv6Address } from '../connection/hostAddress'
 import type { ConnectionStatus, HostConnection } from '../connection/hostConnection'
 import type { DiscoveredHost, HostBrowser } from './hostBrowser'
 import type { HostRegistry } from './hostRegistry'
@@ -8,14 +9,22 @@ type Dependencies = {
   connection: HostConnection
 }
 
+/** Prefers `savedAddress`, which is known to have worked, unless the host no longer has it. */
+function canKeepAddress(savedAddress: string, resolvedAddresses: string[]): boolean {
+  // Android before 14 resolves a single address, so IPv6 alone does not rule out the IPv4 address.
+  const isIpv4Unknown = resolvedAddresses.every(isIpv6Address) && !isIpv6Address(savedAddress)
+  return resolvedAddresses.includes(savedAddress) || isIpv4Unknown
+}
+
 /** Keeps the saved hosts, the discovered hosts and the connection consistent with each other. */
 export function createHostCoordinator({ hostRegistry, hostBrowser, connection }: Dependencies) {
-  function followDiscoveredHost({ id, address, port }: DiscoveredHost, addresses: string[]) {
+  function followDiscoveredHost(host: DiscoveredHost, addresses: string[]) {
+    const { id, port } = host
     const savedHost = hostRegistry.findHost(id)
     if (!savedHost) return
 
-    // Among a host's several addresses, the saved one is known to have worked.
-    const hasMoved = savedHost.port !== port || !addresses.includes(savedHost.address)
+    const address = canKeepAddress(savedHost.address, addresses) ? savedHost.address : host.address
+    const hasMoved = savedHost.address !== address || savedHost.port !== port
     if (hasMoved) hostRegistry.updateHost(id, { address, port })
 
     const { hostId, status } = connection.state.getState()

@@ -43,6 +43,10 @@ export function createStoredDocument<Value>(options: Options<Value>) {
     }
   }
 
+  function writeValue(value: Value) {
+    return storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data: value }))
+  }
+
   async function readValue(canReplaceUnreadable: boolean): Promise<Value> {
     const text = await storage.getItem(key)
     if (text === null) return defaultValue
@@ -52,6 +56,7 @@ export function createStoredDocument<Value>(options: Options<Value>) {
     if (!canReplaceUnreadable) throw new Error(`${key} is not a version ${FORMAT_VERSION} document`)
 
     await storage.setItem(`${key}.unreadable`, text)
+    await writeValue(defaultValue)
     return defaultValue
   }
 
@@ -72,7 +77,7 @@ export function createStoredDocument<Value>(options: Options<Value>) {
     const { value, isLoaded } = state.getState()
     if (!isLoaded || value === savedValue) return
     try {
-      await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data: value }))
+      await writeValue(value)
       savedValue = value
       state.setState({ problem: null })
     } catch {
