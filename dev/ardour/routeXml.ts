@@ -36,8 +36,8 @@ export function renderRoute(
   const renderControl = (controlName: string, value: number, attributes = '') =>
     `<Controllable name="${controlName}" id="${++lastId}" flags="" value="${value}" ${attributes}/>`
 
-  const renderAutomation = (controlNames: string[]) => `<Automation>
-      ${renderList(controlNames, (id) => `<AutomationList automation-id="${id}" id="${++lastId}" interpolation-style="Linear" time-domain="AudioTime" state="Off"/>`)}
+  const renderAutomation = (controlNames: string[], interpolation: string) => `<Automation>
+      ${renderList(controlNames, (id) => `<AutomationList automation-id="${id}" id="${++lastId}" interpolation-style="${interpolation}" time-domain="AudioTime" state="Off"/>`)}
     </Automation>`
 
   const renderProcessor = (processorName: string, attributes: string, content = '') =>
@@ -93,16 +93,16 @@ export function renderRoute(
     </IO>
     <MuteMaster mute-point="PostFader,Listen,Main" muted="${mute}"/>
     ${renderControl('mute', mute)}
-    ${renderAutomation(ROUTE_CONTROLS)}
+    ${renderAutomation(ROUTE_CONTROLS, 'Discrete')}
     <Pannable>
       ${renderList(PAN_CONTROLS, (id) => renderControl(id, id === 'pan-azimuth' ? 0.5 : 0))}
-      ${renderAutomation(PAN_CONTROLS)}
+      ${renderAutomation(PAN_CONTROLS, 'Linear')}
     </Pannable>
     ${isTrack ? renderTrackProcessors() : ''}
     ${route.flag === 'AudioBus' ? renderProcessor('Return', 'type="intreturn"') : ''}
     ${renderProcessor('Polarity', 'type="polarity"')}
     ${renderList(route.plugins, renderPlugin)}
-    ${renderProcessor('Amp', 'type="amp"', renderAutomation(['gain']) + renderControl('gaincontrol', 1))}
+    ${renderProcessor('Amp', 'type="amp"', renderAutomation(['gain'], 'Exponential') + renderControl('gaincontrol', 1))}
     ${renderList(route.sends, renderSend)}
     ${renderProcessor(`meter-${name}`, 'type="meter"')}
     ${renderProcessor(name, `own-input="1" own-output="0" output="${name}" type="main-outs" role="Main"`, '<PannerShell bypassed="0" user-panner="" linked-to-route="1"/>')}

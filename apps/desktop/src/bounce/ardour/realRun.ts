@@ -61,7 +61,7 @@ export async function exportFiles(plan: RunPlan, context: JobContext): Promise<v
       await publishOutput(outputFile, exportDirectory, fileName)
 
       levels.push({ fileName, peak })
-      checkOutputLevels(levels, bitDepth).forEach(context.reportValidation)
+      for (const warning of checkOutputLevels(levels, bitDepth)) context.reportValidation(warning)
     }
   })
 }
