@@ -1,6 +1,6 @@
 import type { AppState } from '@levare/mobile/src/device/DeviceServices'
 
-export type FakeAppState = AppState & {
+type FakeAppState = AppState & {
   /** Always notifies the app, so `true` in the foreground acts as the return from a system prompt. */
   setForeground: (isForeground: boolean) => void
 }

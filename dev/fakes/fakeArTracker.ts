@@ -14,7 +14,7 @@ const CAMERA_RATE_HZ = 60
 const MAX_STEP_METERS = 0.1
 const UPRIGHT_ORIENTATION = { x: 0, y: 0, z: 0, w: 1 }
 
-export type FakeArTracker = ArTracker & {
+type FakeArTracker = ArTracker & {
   isRunning: () => boolean
   /** Moves to the given coordinates, in meters, at the speed of a fast hand. */
   setPosition: (changes: Partial<Vector3>) => void

@@ -3,7 +3,7 @@ import type { BackgroundTask, BackgroundTaskProgress } from '@levare/mobile/src/
 /** `isSuccess` is set once the task has stopped. */
 type TaskRecord = { isUserInitiated: boolean; isSuccess?: boolean }
 
-export type FakeBackgroundTask = BackgroundTask & {
+type FakeBackgroundTask = BackgroundTask & {
   isHeld: () => boolean
   /** Null while no task is held. */
   getProgress: () => BackgroundTaskProgress | null

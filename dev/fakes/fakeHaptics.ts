@@ -1,6 +1,6 @@
 import type { HapticEffect, Haptics } from '@levare/mobile/src/device/DeviceServices'
 
-export type FakeHaptics = Haptics & { playedEffects: HapticEffect[] }
+type FakeHaptics = Haptics & { playedEffects: HapticEffect[] }
 
 export function createFakeHaptics(): FakeHaptics {
   const playedEffects: HapticEffect[] = []

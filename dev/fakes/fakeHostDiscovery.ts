@@ -6,7 +6,7 @@ import type {
 
 type DiscoveryError = 'denied' | 'failed'
 
-export type FakeHostDiscovery = HostDiscovery & {
+type FakeHostDiscovery = HostDiscovery & {
   isRunning: () => boolean
   /** Resolves `service` in the running scan and in every later one. */
   advertiseService: (service: ResolvedService) => void

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@levare/mobile/src/device/DeviceServices'
 import { createFakeStorageArea, createMemoryBacking, type StorageControls } from './fakeStorageArea'
 
-export type FakeKeyValueStorage = KeyValueStorage & StorageControls
+type FakeKeyValueStorage = KeyValueStorage & StorageControls
 
 export function createFakeKeyValueStorage(backing = createMemoryBacking()): FakeKeyValueStorage {
   const { readEntries, writeEntry, controls } = createFakeStorageArea(backing, 'levare.storage')

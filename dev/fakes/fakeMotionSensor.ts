@@ -6,7 +6,7 @@ import type {
 import { computeOscillation, createAttitudeSample, type Pose } from './pose'
 import { startSampleClock } from './sampleClock'
 
-export type FakeMotionSensor = MotionSensor & {
+type FakeMotionSensor = MotionSensor & {
   isRunning: () => boolean
   /** Sets the given angles and keeps the others. */
   setPose: (changes: Partial<Pose>) => void

@@ -1,9 +1,9 @@
 import type { LocalNotification, Notifications } from '@levare/mobile/src/device/background'
 
-export type ScheduledNotification = LocalNotification & { fireAtMs: number }
+type ScheduledNotification = LocalNotification & { fireAtMs: number }
 
 /** Each getter returns the same array until it changes, as `useSyncExternalStore` requires. */
-export type FakeNotifications = Notifications & {
+type FakeNotifications = Notifications & {
   /** Every notification that was shown, in order. */
   getHistory: () => LocalNotification[]
   /** The shown notifications that were neither replaced nor cancelled. */

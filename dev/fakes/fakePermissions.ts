@@ -6,7 +6,7 @@ import type {
 
 type Answer = 'granted' | 'denied'
 
-export type FakePermissions = Permissions & {
+type FakePermissions = Permissions & {
   /** The name of each permission that the app requested, in order. */
   requestedNames: PermissionName[]
   getSettingsOpenCount: () => number

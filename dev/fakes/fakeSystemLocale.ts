@@ -1,6 +1,6 @@
 import type { SystemLocale } from '@levare/mobile/src/device/DeviceServices'
 
-export type FakeSystemLocale = SystemLocale & {
+type FakeSystemLocale = SystemLocale & {
   /** The app reads these at launch and on each return to the foreground. */
   setLanguageTags: (languageTags: string[]) => void
 }

@@ -1,6 +1,6 @@
 import type { SystemLock } from '@levare/mobile/src/device/DeviceServices'
 
-export type FakeSystemLock = SystemLock & { isHeld: () => boolean }
+type FakeSystemLock = SystemLock & { isHeld: () => boolean }
 
 export function createFakeSystemLock(): FakeSystemLock {
   let isHeld = false

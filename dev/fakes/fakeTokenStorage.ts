@@ -1,7 +1,7 @@
 import type { TokenStorage } from '@levare/mobile/src/device/DeviceServices'
 import { createFakeStorageArea, createMemoryBacking, type StorageControls } from './fakeStorageArea'
 
-export type FakeTokenStorage = TokenStorage & StorageControls
+type FakeTokenStorage = TokenStorage & StorageControls
 
 export function createFakeTokenStorage(backing = createMemoryBacking()): FakeTokenStorage {
   const { readEntries, writeEntry, controls } = createFakeStorageArea(backing, 'levare.keychain')

@@ -1,7 +1,7 @@
 import { isRunningPhase, type BounceJob, type BounceState } from '@levare/shared/protocol'
 
 /** The preflight and the real run share a job id, and each has its own milestones. */
-export type JobStage = 'preflight' | 'run'
+type JobStage = 'preflight' | 'run'
 
 export type JobOutcome =
   Exclude<BounceJob['phase'], 'preflightRunning' | 'runRunning'> | 'interrupted'

@@ -3,7 +3,7 @@ import { createServiceState } from '../serviceState'
 import type { PreferencesDocument } from '../storage/preferencesDocument'
 
 /** `waiting` resumes by itself on reconnecting. `paused` resumes only through `startStreaming`. */
-export type StreamingStatus = 'stopped' | 'streaming' | 'waiting' | 'paused'
+type StreamingStatus = 'stopped' | 'streaming' | 'waiting' | 'paused'
 
 export type StreamingState = { streamingStatus: StreamingStatus; isHeld: boolean }
 export type StreamingControl = ReturnType<typeof createStreamingControl>
