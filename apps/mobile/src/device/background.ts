@@ -7,6 +7,7 @@ export type LocalNotification = {
   hasSound: boolean
 }
 
+/** Concurrent calls can finish out of order, so await each one before the next. */
 export type Notifications = {
   show: (notification: LocalNotification) => Promise<void>
   /** Shows `notification` at the epoch time `fireAtMs`, even while the app is suspended. */
@@ -18,7 +19,10 @@ export type Notifications = {
 
 export type BackgroundTaskProgress = { title: string; body: string; percent: number }
 
-/** Keeps the process running while the app is in the background. One task exists at a time. */
+/**
+ * Keeps the process running while the app is in the background. One task exists at a time: await
+ * each call before the next, and call `update` only between `start` and `stop`.
+ */
 export type BackgroundTask = {
   /** True where the system can suspend the app although the task is held. */
   canBeSuspended: boolean

@@ -1,5 +1,4 @@
 import notifee, { AndroidCategory, AndroidForegroundServiceType } from '@notifee/react-native'
-import { Mutex } from 'async-mutex'
 import type { BackgroundTask, BackgroundTaskProgress } from '../background'
 import type { Spec as NativePowerLocks } from '../specs/NativePowerLocksAndroid'
 import { encodeText, prepareChannel } from './notificationOptions'
@@ -8,8 +7,6 @@ import { encodeText, prepareChannel } from './notificationOptions'
 const WAKE_LOCK_TIMEOUT_MS = 60 * 60_000
 
 export function createAndroidBackgroundTask(powerLocks: NativePowerLocks): BackgroundTask {
-  // Showing progress starts the service, so it must not overtake or follow `stop`.
-  const mutex = new Mutex()
   let headlessTask = Promise.resolve()
   let finishHeadlessTask: (() => void) | undefined
 
@@ -23,23 +20,17 @@ export function createAndroidBackgroundTask(powerLocks: NativePowerLocks): Backg
 
   return {
     canBeSuspended: false,
-    start: (progress) =>
-      mutex.runExclusive(async () => {
-        if (!finishHeadlessTask) {
-          headlessTask = new Promise((resolve) => (finishHeadlessTask = resolve))
-        }
-        await showProgress(progress)
-      }),
-    update: (progress) =>
-      mutex.runExclusive(async () => {
-        if (finishHeadlessTask) await showProgress(progress)
-      }),
-    stop: () =>
-      mutex.runExclusive(async () => {
-        finishHeadlessTask?.()
-        finishHeadlessTask = undefined
-        await notifee.stopForegroundService().finally(() => powerLocks.releaseWakeLock())
-      }),
+    start(progress) {
+      headlessTask = new Promise((resolve) => {
+        finishHeadlessTask = resolve
+      })
+      return showProgress(progress)
+    },
+    update: showProgress,
+    async stop() {
+      finishHeadlessTask?.()
+      await notifee.stopForegroundService().finally(() => powerLocks.releaseWakeLock())
+    },
   }
 }
 

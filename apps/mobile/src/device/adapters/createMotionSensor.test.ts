@@ -75,7 +75,7 @@ it('stamps samples with the monotonic clock', async () => {
   const { sensor, listener } = createFixture()
   sensor.start(100, listener)
   await flushPromises()
-  jest.spyOn(performance, 'now').mockReturnValueOnce(1_234.5)
+  jest.spyOn(performance, 'now').mockReturnValue(1_234.5)
 
   emitEvents(EVENTS.ios)
 

@@ -5,14 +5,11 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native'
-import { Mutex } from 'async-mutex'
 import { Platform } from 'react-native'
 import type { LocalNotification, Notifications } from '../background'
 import { encodeText, prepareChannel } from './notificationOptions'
 
 export function createNotifications(): Notifications {
-  // Without it, a cancel could overtake the call that posts the same notification.
-  const mutex = new Mutex()
   const pressListeners = new Set<() => void>()
 
   function reportPress() {
@@ -31,10 +28,9 @@ export function createNotifications(): Notifications {
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)))
 
   return {
-    show: (notification) => mutex.runExclusive(() => showNotification(notification)),
-    schedule: (notification, fireAtMs) =>
-      mutex.runExclusive(() => scheduleNotification(notification, fireAtMs)),
-    cancel: (notificationId) => mutex.runExclusive(() => cancelNotification(notificationId)),
+    show: showNotification,
+    schedule: scheduleNotification,
+    cancel: cancelNotification,
     subscribeToPress(listener) {
       pressListeners.add(listener)
       // iOS delivers the press that launched the app as an ordinary event.
