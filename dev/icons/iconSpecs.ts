@@ -12,8 +12,10 @@ export type IconSpec = {
   isMonochrome?: boolean
 }
 
+/** The same as in the app's LaunchScreen, which takes over from the native launch screen. */
+const LAUNCH_LOGO_SIZE_PT = 120
+
 const IOS_ASSETS = 'ios/Levare/Images.xcassets'
-const IOS_LAUNCH_LOGO_SIZE_PT = 144
 
 const iosIcons: IconSpec[] = [
   ...[
@@ -28,7 +30,7 @@ const iosIcons: IconSpec[] = [
   })),
   ...[2, 3].map((scale) => ({
     outputPath: `${IOS_ASSETS}/LaunchLogo.imageset/LaunchLogo@${scale}x.png`,
-    sizePx: IOS_LAUNCH_LOGO_SIZE_PT * scale,
+    sizePx: LAUNCH_LOGO_SIZE_PT * scale,
     logoScale: 1,
   })),
 ]
@@ -46,7 +48,7 @@ const androidIcons: IconSpec[] = [
     background: lightColors.background,
   },
   { type: 'mipmap', name: 'ic_launcher_foreground', sizeDp: 108, logoScale: 0.48 },
-  { type: 'drawable', name: 'launch_logo', sizeDp: 288, logoScale: 0.5 },
+  { type: 'drawable', name: 'launch_logo', sizeDp: 288, logoScale: LAUNCH_LOGO_SIZE_PT / 288 },
   { type: 'drawable', name: 'ic_notification', sizeDp: 24, logoScale: 1, isMonochrome: true },
 ].flatMap(({ type, name, sizeDp, ...appearance }) =>
   Object.entries(ANDROID_SCALE_BY_DENSITY).map(([density, scale]) => ({
