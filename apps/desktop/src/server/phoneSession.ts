@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers'
 import {
   encodeMessage,
   type HostMessage,
@@ -13,7 +12,7 @@ import type { PairedDevice } from '../pairing/pairedDevice'
 import type { PairingService } from '../pairing/pairingService'
 import { executeBounceRequest, type BounceRequest } from './bounceRequests'
 import type { CloseReason } from './closeReasons'
-import { createFrameCoalescer } from './frameCoalescer'
+import { createFrameReceiver } from './frameReceiver'
 import type { HostServerOptions } from './HostServer'
 import { createPhoneConnection } from './phoneConnection'
 
@@ -45,10 +44,13 @@ export function createPhoneSession(socket: WebSocket, options: Options): PhoneSe
     onMessage: handleMessage,
     onClose: handleClose,
   })
-  const coalescer = createFrameCoalescer((frame) => motionStream?.handleFrame(frame))
+  const frameReceiver = createFrameReceiver({
+    applyFrame: (frame) => motionStream?.handleFrame(frame),
+    sendPong: connection.sendPong,
+    onFrame: options.onMotionFrame,
+  })
   let deviceId: string | undefined
   let motionStream: MotionStream | undefined
-  let lastSeq = -1
 
   const session: PhoneSession = {
     openedAtMs: performance.now(),
@@ -85,15 +87,7 @@ export function createPhoneSession(socket: WebSocket, options: Options): PhoneSe
   }
 
   function handleMotion(frame: MotionFrame) {
-    if (!deviceId) return
-    if (frame.seq > lastSeq) {
-      lastSeq = frame.seq
-      options.onMotionFrame?.(frame)
-      coalescer.pushFrame(frame)
-    }
-    // Phones cannot disable Nagle's algorithm, so their next frame waits for this one's TCP ACK.
-    // The pong carries that ACK without the usual delay. It is queued behind the frame's MIDI.
-    setImmediate(connection.sendPong)
+    if (deviceId) frameReceiver.receiveFrame(frame)
   }
 
   function handleBounceRequest(request: BounceRequest) {
@@ -123,7 +117,7 @@ export function createPhoneSession(socket: WebSocket, options: Options): PhoneSe
   }
 
   function handleClose() {
-    coalescer.discardPendingFrame()
+    frameReceiver.close()
     motionStream?.stop()
     pairingService.cancelRequest(connection)
     options.onClose(session)

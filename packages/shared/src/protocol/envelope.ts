@@ -1,4 +1,4 @@
-import { z } from 'zod'
+import type { z } from 'zod'
 import { PROTOCOL_VERSION } from './constants'
 import {
   hostPayloadSchemas,
@@ -11,11 +11,7 @@ export type DecodeResult<Message> =
   { kind: 'message'; message: Message } | { kind: 'newerVersion' } | { kind: 'invalid' }
 
 // A newer protocol may change every field but `v`, so the others are validated after it.
-const envelopeSchema = z.object({
-  v: z.number().min(PROTOCOL_VERSION),
-  type: z.unknown().optional(),
-  payload: z.unknown().optional(),
-})
+type Envelope = { v: number; type?: unknown; payload?: unknown }
 
 export function encodeMessage(
   { type, payload }: PhoneMessage | HostMessage,
@@ -32,16 +28,20 @@ function parseJson(text: string): unknown {
   }
 }
 
+function isEnvelope(value: unknown): value is Envelope {
+  return typeof value === 'object' && value !== null && 'v' in value && typeof value.v === 'number'
+}
+
 function createDecoder<Message>(payloadSchemas: Record<string, z.ZodType>) {
   const schemasByType = new Map<unknown, z.ZodType>(Object.entries(payloadSchemas))
 
   return function decodeMessage(text: string): DecodeResult<Message> {
-    const envelope = envelopeSchema.safeParse(parseJson(text))
-    if (!envelope.success) return { kind: 'invalid' }
-    if (envelope.data.v > PROTOCOL_VERSION) return { kind: 'newerVersion' }
+    const envelope = parseJson(text)
+    if (!isEnvelope(envelope) || envelope.v < PROTOCOL_VERSION) return { kind: 'invalid' }
+    if (envelope.v > PROTOCOL_VERSION) return { kind: 'newerVersion' }
 
-    const { type } = envelope.data
-    const payload = schemasByType.get(type)?.safeParse(envelope.data.payload)
+    const { type } = envelope
+    const payload = schemasByType.get(type)?.safeParse(envelope.payload)
     if (!payload?.success) return { kind: 'invalid' }
     return { kind: 'message', message: { type, payload: payload.data } as Message }
   }
