@@ -30,13 +30,16 @@ export function getSavedMappings(desktop: TestDesktop) {
   return getActivePreset(desktop.services.getPreferences()).mappings
 }
 
-/** Creates `Scores/3M2_Chase/3M2_Chase.ardour` with a few sibling directories, and returns its path. */
-export function createProjectFile({ dataDirectory }: DesktopEnvironment): string {
-  const projectDirectory = path.join(dataDirectory, 'Scores', '3M2_Chase')
+/** Creates an empty project in `Scores/<projectName>`, and returns the path of its file. */
+export function createProjectFile(
+  { dataDirectory }: DesktopEnvironment,
+  projectName = '3M2_Chase',
+): string {
+  const projectDirectory = path.join(dataDirectory, 'Scores', projectName)
   for (const name of ['export', 'interchange', 'plugins']) {
     mkdirSync(path.join(projectDirectory, name), { recursive: true })
   }
-  const projectFile = path.join(projectDirectory, '3M2_Chase.ardour')
+  const projectFile = path.join(projectDirectory, `${projectName}.ardour`)
   writeFileSync(projectFile, '')
   return projectFile
 }

@@ -22,7 +22,12 @@
   html {
     /* Keeps a focused control clear of the bottom tabs. */
     @apply scroll-pb-24;
-    scrollbar-gutter: stable;
+  }
+  :is(h1, h2) {
+    @apply text-balance;
+  }
+  p {
+    @apply text-pretty;
   }
   :focus-visible {
     @apply outline-2 outline-offset-2 outline-primary;
@@ -45,6 +50,12 @@
   }
   .pressable {
     @apply -outline-offset-2 transition-colors hover:bg-surfaceVariant/50 active:bg-surfaceVariant;
+  }
+  .dialog-actions {
+    @apply mt-1 flex flex-wrap gap-2 *:grow;
+  }
+  .command {
+    @apply rounded-control bg-surfaceVariant px-3 py-2.5 select-all;
   }
   .input {
     @apply h-target w-full min-w-0 rounded-control border border-outline bg-surface px-3 text-ellipsis -outline-offset-1 focus:border-primary aria-invalid:border-dangerText aria-invalid:outline-dangerText;

@@ -41,9 +41,7 @@ export function LearnDialog({ techniqueName, onLearn, onClose }: Props) {
       ) : (
         <Notice icon={Unplug}>{t('articulation.noInput')}</Notice>
       )}
-      <Button className="self-end" onClick={onClose}>
-        {t('actions.cancel')}
-      </Button>
+      <Button onClick={onClose}>{t('actions.cancel')}</Button>
     </Dialog>
   )
 }

@@ -34,8 +34,8 @@ export function TechniqueEditor({ technique, techniques, onSetChange }: Props) {
           onCommit={(name) => onSetChange({ techniques: applyChanges({ name }) })}
         />
         <div className="mt-6 -mr-2 flex gap-1">
-          <Button icon={Radio} onClick={() => setIsLearning(true)}>
-            {t('articulation.learn')}
+          <Button icon={Radio} title={t('articulation.learn')} onClick={() => setIsLearning(true)}>
+            <span className="@max-md:sr-only">{t('articulation.learn')}</span>
           </Button>
           <IconButton
             icon={Trash2}

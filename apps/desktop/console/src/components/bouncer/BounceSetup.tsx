@@ -1,16 +1,13 @@
 import { BIT_DEPTHS, type BounceSettings } from '@levare/desktop/src/bounce/bounceSettings'
 import { ChevronRight } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { getBaseName, getParentPath } from '../../lib/paths'
 import { Section } from '../ui/Section'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { FileNamePatternField } from './FileNamePatternField'
 import type { PathSetting } from './PathDialog'
 
 const PATH_SETTINGS: PathSetting[] = ['projectFile', 'exportDirectory']
-
-function getDisplayName(path: string): string {
-  return path.replace(/^.*[/\\]/, '').replace(/\.ardour$/, '') || path
-}
 
 type Props = {
   settings: BounceSettings
@@ -36,16 +33,18 @@ export function BounceSetup({ settings, onChange, onBrowse }: Props) {
                 {t(`bounceSetup.${setting}.label`)}
               </span>
               <span className="type-bodyEmphasis">
-                {getDisplayName(settings[setting]) || t(`bounceSetup.${setting}.unset`)}
+                {getBaseName(settings[setting]) || t(`bounceSetup.${setting}.unset`)}
               </span>
-              <span className="type-mono text-textSubtle">{settings[setting]}</span>
+              <span className="type-mono break-all text-textSubtle">
+                {getParentPath(settings[setting])}
+              </span>
             </span>
             <ChevronRight size={18} className="text-textMuted" />
           </button>
         ))}
         <FileNamePatternField
           pattern={settings.fileNamePattern}
-          projectName={getDisplayName(settings.projectFile)}
+          projectName={getBaseName(settings.projectFile).replace(/\.ardour$/, '')}
           onCommit={(fileNamePattern) => onChange({ fileNamePattern })}
         />
         <div>

@@ -1,6 +1,7 @@
 import { FolderSearch } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { usePreferences } from '../../stores/consoleStore'
+import { BracketFrame } from '../ui/BracketFrame'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 
@@ -11,7 +12,14 @@ export function IdleSummary({ onChooseProject }: Props) {
   const { projectFile } = usePreferences().bounce
 
   if (projectFile) {
-    return <EmptyState title={t('bouncer.idleTitle')} description={t('bouncer.idleDescription')} />
+    return (
+      <BracketFrame tone="neutral">
+        <p className="type-sectionLabel mb-1 text-textMuted">{t('bouncer.noJob')}</p>
+        <h2 className="type-heading">{t('bouncer.idleTitle')}</h2>
+        <p className="type-detail mt-1 text-textMuted">{t('bouncer.idleDescription')}</p>
+        <p className="type-detail mt-2 text-textSubtle">{t('bouncer.kindDescriptions')}</p>
+      </BracketFrame>
+    )
   }
   return (
     <EmptyState title={t('bouncer.noProjectTitle')} description={t('bouncer.noProjectDescription')}>

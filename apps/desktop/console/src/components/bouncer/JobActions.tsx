@@ -16,6 +16,7 @@ function CancelAction({ job }: { job: BounceJob }) {
       <Button
         variant="dangerOutline"
         icon={X}
+        className="col-span-full"
         onClick={job.phase === 'runRunning' ? () => setIsConfirming(true) : cancelJob}
       >
         {t('actions.cancel')}
@@ -39,28 +40,33 @@ type Props = { job: BounceJob | null }
 export function JobActions({ job }: Props) {
   const { t } = useTranslation()
   const { projectFile } = usePreferences().bounce
-  if (job && isRunningPhase(job.phase)) return <CancelAction job={job} />
+  const isRunning = job !== null && isRunningPhase(job.phase)
 
   return (
     <div className="grid gap-2 @sm:grid-cols-2">
       {bounceKindSchema.options.map((kind) => (
         <Button
           key={kind}
-          disabled={!projectFile}
+          disabled={!projectFile || isRunning}
+          isLoading={job?.phase === 'preflightRunning' && job.kind === kind}
           onClick={() => trackRequest(hostApi.startPreflight.mutate(kind))}
         >
           {t('bouncer.preflight')} {t(`bouncer.kinds.${kind}`)}
         </Button>
       ))}
-      <Button
-        variant="primary"
-        icon={Play}
-        className="col-span-full"
-        disabled={job?.phase !== 'preflightPassed'}
-        onClick={() => job && trackRequest(hostApi.startRun.mutate(job.id))}
-      >
-        {t('bouncer.startRun')}
-      </Button>
+      {isRunning ? (
+        <CancelAction job={job} />
+      ) : (
+        <Button
+          variant="primary"
+          icon={Play}
+          className="col-span-full"
+          disabled={job?.phase !== 'preflightPassed'}
+          onClick={() => job && trackRequest(hostApi.startRun.mutate(job.id))}
+        >
+          {t('bouncer.startRun')}
+        </Button>
+      )}
     </div>
   )
 }

@@ -1,6 +1,7 @@
 import { ArrowUp, ChevronRight, FileMusic, Folder, House } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useDirectoryListing } from '../../hooks/useDirectoryListing'
+import { getBaseName } from '../../lib/paths'
 import { Button } from '../ui/Button'
 import { Dialog } from '../ui/Dialog'
 import { IconButton } from '../ui/IconButton'
@@ -48,13 +49,16 @@ export function PathDialog({ setting, initialPath, onChoose, onClose }: Props) {
         />
       </form>
       <div className="panel flex h-80 flex-col">
-        <div className="flex gap-1 px-1">
+        <div className="flex items-center px-1">
           <IconButton
             icon={ArrowUp}
             label={t('pathDialog.parent')}
             disabled={!parentDirectory}
             onClick={() => openPath(parentDirectory)}
           />
+          <p role="status" className="type-bodyEmphasis flex-1 truncate">
+            {getBaseName(listing?.directory ?? '')}
+          </p>
           <IconButton icon={House} label={t('pathDialog.home')} onClick={() => openPath('~')} />
         </div>
         {entries?.length === 0 ? (
@@ -84,7 +88,7 @@ export function PathDialog({ setting, initialPath, onChoose, onClose }: Props) {
         )}
       </div>
       {setting === 'exportDirectory' && (
-        <div className="flex flex-wrap gap-2 *:grow">
+        <div className="dialog-actions">
           <Button onClick={() => choosePath('')}>{t('pathDialog.useDefault')}</Button>
           <Button
             variant="primary"

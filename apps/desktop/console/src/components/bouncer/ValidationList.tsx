@@ -21,18 +21,21 @@ export function ValidationList({ job: { phase } }: Props) {
 
   // Rows keep their order while results arrive.
   const rows = phase === 'preflightRunning' ? validations : groups.flatMap((group) => group.rows)
-  const needsAttention = phase !== 'runRunning' && worstStatus !== 'pass'
+  const hasNewFinding = validations.some(
+    ({ id, status }) =>
+      status !== 'pass' && (phase.startsWith('preflight') || id === 'silentOutputs'),
+  )
   const counts = groups.map((group) =>
     t(`bouncer.counts.${group.status}`, { count: group.rows.length }),
   )
 
   return (
     <Disclosure
-      key={String(needsAttention)}
+      key={String(hasNewFinding)}
       icon={<StatusTile status={worstStatus} />}
       title={t('bouncer.validations')}
       summary={counts.join(', ')}
-      isInitiallyOpen={needsAttention}
+      isInitiallyOpen={hasNewFinding}
     >
       <ul className="divide-y-1 divide-divider">
         {rows.map((validation) => (

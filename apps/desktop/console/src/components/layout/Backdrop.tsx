@@ -1,21 +1,9 @@
 export function Backdrop() {
   return (
-    <svg
-      viewBox="0 0 1200 800"
-      preserveAspectRatio="xMaxYMid slice"
-      className="fixed inset-0 -z-10 size-full opacity-13"
-      aria-hidden
-    >
-      <circle cx="1130" cy="60" r="230" className="fill-primary" />
-      <rect
-        x="130"
-        y="600"
-        width="250"
-        height="250"
-        transform="rotate(-18 255 725)"
-        className="fill-danger"
-      />
-      <path d="M860 800l270-270 120 330z" className="fill-warning" />
-    </svg>
+    <div className="fixed inset-0 -z-10 overflow-hidden opacity-13 *:absolute">
+      <div className="-top-[20vmin] -right-[20vmin] size-[60vmin] rounded-full bg-primary" />
+      <div className="-bottom-[8vmin] left-[12%] size-[32vmin] -rotate-18 bg-danger" />
+      <div className="-right-[8vmin] -bottom-[8vmin] size-[50vmin] bg-warning [clip-path:polygon(0_85%,70%_15%,100%_100%)]" />
+    </div>
   )
 }

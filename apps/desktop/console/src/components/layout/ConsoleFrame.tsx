@@ -17,9 +17,7 @@ export function ConsoleFrame() {
   if (isHostStopped) {
     return (
       <FullPageMessage title={t('host.stoppedTitle')} description={t('host.stoppedDescription')}>
-        <code className="type-monoLarge rounded-control border border-outline bg-surface px-4 py-3 select-all">
-          npm run desktop
-        </code>
+        <code className="command type-monoLarge">npm run desktop</code>
       </FullPageMessage>
     )
   }

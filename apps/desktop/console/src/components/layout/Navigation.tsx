@@ -42,7 +42,7 @@ export function Navigation() {
           }
         >
           <Icon size={22} />
-          {t(`${name}.title`)}
+          <span className="max-[23rem]:sr-only">{t(`${name}.title`)}</span>
         </NavLink>
       ))}
     </nav>

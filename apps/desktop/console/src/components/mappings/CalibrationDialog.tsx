@@ -43,7 +43,7 @@ export function CalibrationDialog({ mapping, onChange, onClose }: Props) {
         </dl>
       </BracketFrame>
       {value === undefined && <Notice icon={Smartphone}>{t('calibration.waiting')}</Notice>}
-      <div className="flex flex-wrap justify-end gap-2">
+      <div className="dialog-actions">
         <Button onClick={onClose}>{t('actions.cancel')}</Button>
         <Button
           variant="primary"

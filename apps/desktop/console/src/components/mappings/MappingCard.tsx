@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../ui/Button'
 import { CurveGraph } from './CurveGraph'
 import { MappingEditor } from './MappingEditor'
-import { MappingRoute, MappingValue } from './MappingSummary'
+import { MappingRoute } from './MappingRoute'
+import { OutputTile } from './OutputTile'
 
 type Props = {
   mapping: Mapping
@@ -23,7 +24,7 @@ export function MappingCard(props: Props) {
 
   return (
     <li aria-label={mapping.label} className="panel">
-      <div className="items-center @lg:flex">
+      <div className="items-center @xl:flex">
         <button
           type="button"
           aria-expanded={isExpanded}
@@ -42,8 +43,8 @@ export function MappingCard(props: Props) {
             <MappingRoute mapping={mapping} />
           </span>
         </button>
-        <div className="flex items-center gap-2 p-3 @max-lg:pt-0">
-          <MappingValue mapping={mapping} soloMappingId={soloMappingId} />
+        <div className="flex items-center gap-2 p-3 @max-xl:pt-0 @xl:pl-0">
+          <OutputTile mapping={mapping} soloMappingId={soloMappingId} />
           <Button
             variant={mapping.isMuted ? 'danger' : 'secondary'}
             aria-label={t('mappings.mute')}

@@ -38,7 +38,7 @@ export function PresetNameDialog({ title, initialName, takenNames, onSubmit, onC
           onFocus={(event) => event.target.select()}
           onChange={(event) => setDraft({ text: event.target.value })}
         />
-        <div className="flex flex-wrap justify-end gap-2">
+        <div className="dialog-actions">
           <Button onClick={onClose}>{t('actions.cancel')}</Button>
           <Button type="submit" variant="primary">
             {t('actions.save')}

@@ -1,5 +1,4 @@
 import { AXES } from '@levare/desktop/src/mapping/mapping'
-import clsx from 'clsx'
 import { Plus, X } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../ui/Button'
@@ -20,41 +19,43 @@ export function SourceFields({ mapping: { source }, onChange }: MappingFieldsPro
   return (
     <Section title={t('mappings.source')}>
       {source.map((term, index) => (
-        <div key={index} className="flex items-start gap-2">
-          <span className={clsx('flex h-target items-center', index === 0 && 'mt-6')}>
-            <AxisShape axis={term.axis} />
-          </span>
-          <SelectField
-            label={t('mappings.axis')}
-            isLabelHidden={index > 0}
-            className="flex-5"
-            value={term.axis}
-            options={axisOptions}
-            onChange={(axis) => onChange({ source: source.with(index, { ...term, axis }) })}
-          />
-          <NumberField
-            label={t('mappings.weight')}
-            isLabelHidden={index > 0}
-            className="flex-2"
-            value={term.weight}
-            min={-MAX_WEIGHT}
-            max={MAX_WEIGHT}
-            onCommit={(weight) => onChange({ source: source.with(index, { ...term, weight }) })}
-          />
-          <span className={clsx('-mr-2', index === 0 && 'mt-6')}>
-            <IconButton
-              icon={X}
-              label={t('mappings.removeAxis', { name: t(`axes.${term.axis}`) })}
-              disabled={source.length === 1}
-              onClick={() => onChange({ source: source.toSpliced(index, 1) })}
+        <div key={index} className="grid gap-x-3 gap-y-2 @lg:grid-cols-[2fr_1fr]">
+          <div className="flex min-w-0 gap-2">
+            <span className="mt-9.5">
+              <AxisShape axis={term.axis} />
+            </span>
+            <SelectField
+              label={t('mappings.axis')}
+              className="flex-1"
+              value={term.axis}
+              options={axisOptions}
+              onChange={(axis) => onChange({ source: source.with(index, { ...term, axis }) })}
             />
-          </span>
+          </div>
+          <div className="flex min-w-0 items-start gap-1 @max-lg:pl-6">
+            <NumberField
+              label={t('mappings.weight')}
+              className="flex-1"
+              value={term.weight}
+              min={-MAX_WEIGHT}
+              max={MAX_WEIGHT}
+              onCommit={(weight) => onChange({ source: source.with(index, { ...term, weight }) })}
+            />
+            <span className="mt-6 -mr-2">
+              <IconButton
+                icon={X}
+                label={t('mappings.removeAxis', { name: t(`axes.${term.axis}`) })}
+                disabled={source.length === 1}
+                onClick={() => onChange({ source: source.toSpliced(index, 1) })}
+              />
+            </span>
+          </div>
         </div>
       ))}
       {unusedAxis && (
         <Button
           icon={Plus}
-          className="ml-6 self-start"
+          className="mt-1 ml-6 self-start"
           onClick={() => onChange({ source: [...source, { axis: unusedAxis, weight: 1 }] })}
         >
           {t('mappings.addAxis')}

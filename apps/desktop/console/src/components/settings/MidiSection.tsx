@@ -20,6 +20,7 @@ function MissingMidiSystem() {
 
   return (
     <EmptyState title={t('settings.noMidiTitle')} description={t('settings.noMidiDescription')}>
+      <code className="command type-mono mb-2">sudo modprobe snd-seq</code>
       <Button variant="primary" icon={RefreshCw} onClick={checkAgain}>
         {t('settings.checkAgain')}
       </Button>

@@ -23,7 +23,7 @@ export function ConfirmDialog(props: Props) {
   return (
     <Dialog title={title} onClose={onClose}>
       <p className="text-textMuted">{message}</p>
-      <div className="flex flex-wrap justify-end gap-2">
+      <div className="dialog-actions">
         <Button onClick={onClose}>{dismissLabel ?? t('actions.cancel')}</Button>
         <Button variant="danger" onClick={confirmAction}>
           {confirmLabel}

@@ -3,7 +3,7 @@ import type * as english from '../en/articulation'
 export const articulation: typeof english.articulation = {
   title: 'Artikulation',
   subtitle: 'Dein Handy zeigt die aktuelle Spieltechnik.',
-  emptyTitle: 'Noch keine Artikulations-Sets.',
+  emptyTitle: 'Noch keine Sets.',
   emptyDescription: 'Lege für jedes Instrument ein Set an und bringe ihm deine Keyswitches bei.',
   addSet: 'Set hinzufügen',
   newSet: 'Neues Set',

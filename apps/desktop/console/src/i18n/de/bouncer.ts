@@ -4,11 +4,12 @@ export const bouncer: typeof english.bouncer = {
   title: 'Bouncer',
   subtitle: 'Für Bounces wird nur Ardour als DAW unterstützt.',
   noProjectTitle: 'Kein Projekt gewählt.',
-  noProjectDescription:
-    'Wähle ein Ardour-Projekt und bounce seine Stems von hier oder vom Handy aus.',
+  noProjectDescription: 'Wähle ein Ardour-Projekt. Bounces startest du dann hier oder am Handy.',
   idleTitle: 'Bereit zum Bouncen',
-  idleDescription:
-    'Ein Preflight prüft das Projekt und schreibt nichts. Main Presets ergibt einen Stem pro Bus und den ganzen Mix, Auswahl einen Stem pro ausgewählter Spur.',
+  noJob: 'Kein Auftrag',
+  idleDescription: 'Beginne mit einem Preflight. Er prüft das Projekt und schreibt nichts.',
+  kindDescriptions:
+    'Main Presets: ein Stem pro Bus und der ganze Mix. Auswahl: ein Stem pro ausgewählter Spur.',
   preflight: 'Preflight',
   run: 'Export',
   kinds: { mainPresets: 'Main Presets', selection: 'Auswahl' },
@@ -25,7 +26,7 @@ export const bouncer: typeof english.bouncer = {
   },
   hints: {
     preflightPassed: 'Der Export schreibt die unten aufgeführten Dateien.',
-    preflightFailed: 'Behebe, was unten steht, und wiederhole den Preflight.',
+    preflightFailed: 'Korrigiere die unten genannten Punkte und wiederhole den Preflight.',
     completed: 'Deine Dateien liegen im Exportordner.',
     cancelled: 'Fertige Dateien bleiben erhalten. Mit einem Preflight beginnst du neu.',
     error: 'Prüfe das Projekt und wiederhole den Preflight.',

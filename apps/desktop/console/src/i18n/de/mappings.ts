@@ -50,6 +50,7 @@ export const mappings: typeof english.mappings = {
   newLabel: 'Neues Mapping',
   deleteMessage:
     'Das lässt sich nicht rückgängig machen. Für eine Pause kannst du es auch stummschalten.',
+  output: 'Wert',
   mute: 'Stumm',
   solo: 'Solo',
   soloHint:

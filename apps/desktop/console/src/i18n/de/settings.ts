@@ -4,7 +4,7 @@ export const settings: typeof english.settings = {
   title: 'Einstellungen',
   subtitle: 'Änderungen werden sofort gespeichert.',
   output: 'MIDI-Ausgang',
-  outputHint: 'Hier kommen deine Mappings heraus. Aktiviere diesen Port in deiner DAW als Eingang.',
+  outputHint: 'Über diesen Port senden deine Mappings. Aktiviere ihn in deiner DAW als Eingang.',
   input: 'MIDI-Eingang',
   inputHint:
     'Hier empfängt Levare Keyswitches. Wähle dein Keyboard oder sende eine Spur an diesen Port.',
@@ -18,7 +18,7 @@ export const settings: typeof english.settings = {
     'Unter Windows kann Levare keinen eigenen MIDI-Port anlegen. Erstelle einen Loopback-Port, etwa mit loopMIDI, und wähle ihn hier und in deiner DAW aus.',
   noMidiTitle: 'Kein MIDI-System gefunden.',
   noMidiDescription:
-    'Unter Linux braucht Levare den ALSA-Sequencer: Führe „sudo modprobe snd-seq“ aus. Koppeln und Bouncen geht auch ohne ihn.',
+    'Koppeln und Bouncen geht auch ohne. Unter Linux lädst du den ALSA-Sequencer mit diesem Befehl:',
   checkAgain: 'Erneut prüfen',
   stillNoMidi: 'Noch immer keines. Starte Levare Desktop neu, falls du ALSA eben installiert hast.',
   general: 'Allgemein',

@@ -5,8 +5,10 @@ export const bouncer = {
   noProjectDescription:
     'Choose an Ardour project, then bounce its stems from here or from your phone.',
   idleTitle: 'Ready to bounce',
-  idleDescription:
-    'A preflight checks the project and writes nothing. Main Presets is a stem for each bus plus the full mix. Selection is a stem for each selected track.',
+  noJob: 'No job',
+  idleDescription: 'Start with a preflight. It checks the project and writes nothing.',
+  kindDescriptions:
+    'Main Presets is a stem for each bus, and the full mix. Selection is a stem for each selected track.',
   preflight: 'Preflight',
   run: 'Real run',
   kinds: { mainPresets: 'Main Presets', selection: 'Selection' },

@@ -46,6 +46,7 @@ export const mappings = {
   add: 'Add mapping',
   newLabel: 'New mapping',
   deleteMessage: 'This cannot be undone. To silence it for now, mute it instead.',
+  output: 'Value',
   mute: 'Mute',
   solo: 'Solo',
   soloHint: 'Solo (S) sends only that controller, so your DAW’s MIDI learn picks the right one.',

@@ -16,7 +16,7 @@ export const settings = {
     'On Windows, Levare cannot create its own MIDI port. Add a loopback port with a tool such as loopMIDI, then choose it here and in your DAW.',
   noMidiTitle: 'No MIDI system found.',
   noMidiDescription:
-    'On Linux, Levare needs the ALSA sequencer: run “sudo modprobe snd-seq”. Pairing and bounces work without it.',
+    'Pairing and bounces work without it. On Linux, load the ALSA sequencer with this command:',
   checkAgain: 'Check again',
   stillNoMidi: 'Still none. If you just installed ALSA, restart Levare Desktop.',
   general: 'General',
