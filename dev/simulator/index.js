@@ -1,9 +1,5 @@
-import { name as appName } from '@levare/mobile/app.json'
-import { App } from '@levare/mobile/src/App'
-import { createApplication } from '@levare/mobile/src/application/createApplication'
 import { createDeviceServices } from '@levare/mobile/src/device/adapters/createDeviceServices'
-import { createElement } from 'react'
-import { AppRegistry } from 'react-native'
+import { registerApp } from '@levare/mobile/src/registerApp'
 import { createFakeArTracker } from '../fakes/fakeArTracker'
 import { createFakeMotionSensor } from '../fakes/fakeMotionSensor'
 
@@ -13,10 +9,4 @@ const arTracker = createFakeArTracker()
 motionSensor.setAutoMoving(true)
 arTracker.setAutoMoving(true)
 
-const application = createApplication({ ...createDeviceServices(), motionSensor, arTracker })
-
-function Root() {
-  return createElement(App, { application })
-}
-
-AppRegistry.registerComponent(appName, () => Root)
+registerApp({ ...createDeviceServices(), motionSensor, arTracker })

@@ -1,5 +1,4 @@
 import type { i18n } from 'i18next'
-import type { Haptics } from '../device/DeviceServices'
 import type { Stores } from '../stores/Stores'
 
 export type NavigationTarget = 'Connect' | 'Bouncer'
@@ -8,7 +7,6 @@ export type NavigationTarget = 'Connect' | 'Bouncer'
 export type Application = {
   stores: Stores
   i18n: i18n
-  haptics: Haptics
   /** Resolves once storage has loaded or failed, the language is set and auto-connect has begun. */
   ready: Promise<void>
   /** A request made while there is no subscriber, as in a cold start, goes to the next one. */

@@ -9,7 +9,7 @@ import { createNavigationRequests } from './navigationRequests'
 
 /** Builds and starts the app outside React, so that a bounce is monitored without a mounted screen. */
 export function createApplication(deviceServices: DeviceServices): Application {
-  const { haptics, notifications, lowLatencyWifi } = deviceServices
+  const { notifications, lowLatencyWifi } = deviceServices
   const i18n = createI18n()
   const services = createServices(deviceServices, i18n)
   const stores = createStores(services)
@@ -34,5 +34,5 @@ export function createApplication(deviceServices: DeviceServices): Application {
     lifecycle.dispose()
   }
 
-  return { stores, i18n, haptics, ready: lifecycle.ready, subscribeToNavigation, dispose }
+  return { stores, i18n, ready: lifecycle.ready, subscribeToNavigation, dispose }
 }
