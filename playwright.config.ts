@@ -8,6 +8,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    actionTimeout: 20_000,
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   projects: [
