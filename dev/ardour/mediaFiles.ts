@@ -1,5 +1,6 @@
 type WavOptions = {
   sampleRate: number
+  channelCount?: number
   /** 32 is floating point. */
   bitDepth: number
   frameCount: number
@@ -7,24 +8,26 @@ type WavOptions = {
   getSample: (seconds: number) => number
 }
 
-export function encodeMonoWav({ sampleRate, bitDepth, frameCount, getSample }: WavOptions): Buffer {
+export function encodeWav(options: WavOptions): Buffer {
+  const { sampleRate, channelCount = 1, bitDepth, frameCount, getSample } = options
+  const sampleCount = frameCount * channelCount
   const sampleBytes = bitDepth / 8
-  const wav = Buffer.alloc(44 + frameCount * sampleBytes)
+  const wav = Buffer.alloc(44 + sampleCount * sampleBytes)
   wav.write('RIFF', 0)
   wav.writeUInt32LE(wav.length - 8, 4)
   wav.write('WAVEfmt ', 8)
   wav.writeUInt32LE(16, 16)
   wav.writeUInt16LE(bitDepth === 32 ? 3 : 1, 20)
-  wav.writeUInt16LE(1, 22)
+  wav.writeUInt16LE(channelCount, 22)
   wav.writeUInt32LE(sampleRate, 24)
-  wav.writeUInt32LE(sampleRate * sampleBytes, 28)
-  wav.writeUInt16LE(sampleBytes, 32)
+  wav.writeUInt32LE(sampleRate * channelCount * sampleBytes, 28)
+  wav.writeUInt16LE(channelCount * sampleBytes, 32)
   wav.writeUInt16LE(bitDepth, 34)
   wav.write('data', 36)
-  wav.writeUInt32LE(frameCount * sampleBytes, 40)
+  wav.writeUInt32LE(sampleCount * sampleBytes, 40)
 
-  for (let index = 0; index < frameCount; index++) {
-    const sample = getSample(index / sampleRate)
+  for (let index = 0; index < sampleCount; index++) {
+    const sample = getSample(Math.floor(index / channelCount) / sampleRate)
     const offset = 44 + index * sampleBytes
     if (bitDepth === 32) wav.writeFloatLE(sample, offset)
     else wav.writeIntLE(Math.round(sample * (2 ** (bitDepth - 1) - 1)), offset, sampleBytes)

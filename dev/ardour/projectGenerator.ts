@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { escapeAttribute } from '@levare/desktop/src/bounce/ardour/session/xml'
-import { encodeMidiFile, encodeMonoWav } from './mediaFiles'
+import { encodeMidiFile, encodeWav } from './mediaFiles'
 import { REGION_SECONDS, type ProjectSpec, type TrackSpec } from './projectSpec'
 import {
   getDataType,
@@ -129,7 +129,7 @@ function renderPlaylist(track: RouteModel): string {
 
 function encodeMedia({ midiNote, toneHz = 0 }: TrackSpec, sampleRate = DEFAULT_SAMPLE_RATE) {
   if (midiNote) return encodeMidiFile(midiNote)
-  return encodeMonoWav({
+  return encodeWav({
     sampleRate,
     bitDepth: 32,
     frameCount: REGION_SECONDS * sampleRate,

@@ -7,20 +7,15 @@ export type StandInOptions = {
   pidFile?: string
 }
 
-const PLUGIN_IDS = ['urn:ardour:a-reverb', 'https://community.ardour.org/node/7596']
-
-/** Stand-ins for Ardour's command-line tools, for `createArdourEngine({ installations })`. */
+/** A stand-in for Ardour, for `createArdourEngine({ installations })`. */
 export function createStandInInstallation(options: StandInOptions = {}): ArdourInstallation {
-  const { faults = {}, pidFile = '' } = options
   return {
     majorVersion: 7,
-    exportCommand: [
+    command: [
       process.execPath,
       `--require=${require.resolve('tsx/cjs')}`,
-      require.resolve('./standInExporter'),
-      `--faults=${JSON.stringify(faults)}`,
-      `--pid-file=${pidFile}`,
+      require.resolve('./standInLuaTool'),
+      JSON.stringify(options),
     ],
-    luaCommand: [process.execPath, '--print', JSON.stringify(PLUGIN_IDS.join('\n'))],
   }
 }

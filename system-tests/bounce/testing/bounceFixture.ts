@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import { createHash } from 'node:crypto'
-import { readdirSync, readFileSync, statSync } from 'node:fs'
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { createArdourEngine } from '@levare/desktop/src/bounce/ardour/ardourEngine'
 import { findInstallations } from '@levare/desktop/src/bounce/ardour/installation'
@@ -16,17 +16,27 @@ import { readAudioFile } from './audio'
 
 export const BOUNCE_TIMEOUT_MS = 180_000
 
-async function runArdourTool(tool: 'exportCommand' | 'luaCommand', toolArguments: string[]) {
+async function runArdourTool(tool: 'export' | 'lua', toolArguments: string[]) {
   const [installation] = await findInstallations()
   if (!installation) throw new Error('The bounce system tests need an installation of Ardour')
-  execFileSync(installation[tool][0], toolArguments, { stdio: 'pipe' })
+  execFileSync(installation.command[0].replace(/lua$/, tool), toolArguments, { stdio: 'pipe' })
+}
+
+export function editProjectFile(
+  projectFile: string,
+  pattern: RegExp | string,
+  replacement: string,
+) {
+  const text = readFileSync(projectFile, 'utf8')
+  expect(text).toMatch(pattern)
+  writeFileSync(projectFile, text.replace(pattern, replacement))
 }
 
 /** Generates a project and lets Ardour save it, so that the file is Ardour's own. */
 export async function createSavedProject(spec: ProjectSpec, luaEdits = '') {
   const projectFile = await writeArdourProject(createTemporaryDirectory(), spec)
   const script = path.join(__dirname, 'saveProject.lua')
-  await runArdourTool('luaCommand', [script, path.dirname(projectFile), spec.name, luaEdits])
+  await runArdourTool('lua', [script, path.dirname(projectFile), spec.name, luaEdits])
   return projectFile
 }
 
@@ -34,7 +44,7 @@ export async function createSavedProject(spec: ProjectSpec, luaEdits = '') {
 export async function exportReferenceMix(projectFile: string) {
   const { dir: directory, name } = path.parse(projectFile)
   const file = path.join(createTemporaryDirectory(), 'reference.wav')
-  await runArdourTool('exportCommand', [
+  await runArdourTool('export', [
     '--bitdepth=24',
     '--broadcast',
     `--output=${file}`,
@@ -72,6 +82,11 @@ export async function bounceFromPhone(projectFile: string, kind = 'mainPresets',
     application.dispose()
     await server.close()
   }
+}
+
+export async function bounceSelectedTrack(projectFile: string, settings = {}) {
+  const { previewedNames, readOutput } = await bounceFromPhone(projectFile, 'selection', settings)
+  return readOutput(previewedNames[0])
 }
 
 /** Returns every path below `directory`, each with the hash of its content. */

@@ -21,7 +21,7 @@ export const germanBounceText: typeof englishBounceText = {
   messages: {
     ardourFound: 'Für Bounces wird nur Ardour als DAW unterstützt.',
     ardourMissing:
-      'Für Bounces wird nur Ardour als DAW unterstützt, und sein Export-Tool wurde nicht gefunden. Installiere Ardour.',
+      'Für Bounces wird nur Ardour als DAW unterstützt, und es wurde nicht gefunden. Installiere Ardour 7.1 oder neuer.',
     ardourTooOld:
       'Das Projekt wurde mit Ardour {{projectVersion}} gespeichert, gefunden wurde aber nur Ardour {{installedVersion}}. Installiere Ardour {{projectVersion}}.',
     projectNotChosen: 'Wähle in Levare Desktop ein Ardour-Projekt aus.',

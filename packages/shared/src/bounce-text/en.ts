@@ -19,7 +19,7 @@ export const englishBounceText = {
   messages: {
     ardourFound: 'Ardour is the only DAW supported for bounces.',
     ardourMissing:
-      'Ardour is the only DAW supported for bounces, and its export tool was not found. Install Ardour.',
+      'Ardour is the only DAW supported for bounces, and it was not found. Install Ardour 7.1 or later.',
     ardourTooOld:
       'The project was saved by Ardour {{projectVersion}}, but only Ardour {{installedVersion}} was found. Install Ardour {{projectVersion}}.',
     projectNotChosen: 'Choose an Ardour project in Levare Desktop.',

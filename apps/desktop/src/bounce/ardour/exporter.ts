@@ -1,39 +1,36 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
+import { stat } from 'node:fs/promises'
 import path from 'node:path'
-import { createInterface } from 'node:readline'
-import type { BounceSettings } from '../bounceSettings'
+import { EXPORT_PRESET_ID } from './exportPreset'
 import type { Command } from './installation'
 
-/** Until the first progress. Loading sample libraries can take minutes. */
+/** Until the output file appears. Loading sample libraries can take minutes. */
 export const LOAD_TIMEOUT_MS = 600_000
-/** Between two changes of the reported percentage. */
+/** Since the output file last grew. */
 export const PROGRESS_TIMEOUT_MS = 120_000
 
-const PROGRESS_PATTERN = /Exporting Audio (\d+[.,]\d+)%/
+const POLL_INTERVAL_MS = 250
+const EXPORT_SCRIPT = path.join(__dirname, 'exportMaster.lua')
 
 type Options = {
   command: Command
+  /** Its directory also holds the export preset. */
   snapshotFile: string
   outputFile: string
-  bitDepth: BounceSettings['bitDepth']
   signal: AbortSignal
-  onProgress: (fraction: number) => void
+  onProgress: (writtenBytes: number) => void
 }
 
 export type ExporterResult =
   { status: 'finished' | 'failed' } | { status: 'stalled'; timeoutMs: number }
 
-/** Renders a snapshot's master to a broadcast WAV file. Settles only after the process has ended. */
+/** Renders a snapshot's master to a WAV file. Settles only after the process has ended. */
 export async function runExporter(options: Options): Promise<ExporterResult> {
-  const { command, signal, onProgress } = options
+  const { outputFile, signal, onProgress } = options
   signal.throwIfAborted()
 
-  const [executable, ...leadingArguments] = command
-  const exporter = spawn(executable, [...leadingArguments, ...getArguments(options)], {
-    stdio: ['ignore', 'pipe', 'ignore'],
-    windowsHide: true,
-  })
+  const exporter = spawnExporter(options)
   // A hung plug-in can block gentler signals, and the exporter has nothing worth saving.
   const killExporter = () => exporter.kill('SIGKILL')
   signal.addEventListener('abort', killExporter)
@@ -46,22 +43,16 @@ export async function runExporter(options: Options): Promise<ExporterResult> {
     }, timeoutMs)
 
   let timer = startTimeout(LOAD_TIMEOUT_MS)
-  let lastFraction = 0
-  const lines = createInterface({ input: exporter.stdout }).on('line', (line) => {
-    const fraction = parseProgress(line)
-    if (fraction <= lastFraction) return
-    lastFraction = fraction
+  const stopWatching = watchFileGrowth(outputFile, (writtenBytes) => {
     clearTimeout(timer)
     timer = startTimeout(PROGRESS_TIMEOUT_MS)
-    onProgress(fraction)
+    onProgress(writtenBytes)
   })
 
   try {
     await once(exporter, 'exit')
   } finally {
-    lines.close()
-    // A plug-in's helper process may have inherited the pipe and would keep it open.
-    exporter.stdout.destroy()
+    stopWatching()
     clearTimeout(timer)
     signal.removeEventListener('abort', killExporter)
   }
@@ -69,13 +60,33 @@ export async function runExporter(options: Options): Promise<ExporterResult> {
   return stalledResult ?? { status: exporter.exitCode === 0 ? 'finished' : 'failed' }
 }
 
-function getArguments({ snapshotFile, outputFile, bitDepth }: Options): string[] {
-  const { dir: directory, name: snapshotName } = path.parse(snapshotFile)
-  const format = bitDepth === 32 ? 'float' : bitDepth
-  return [`--bitdepth=${format}`, '--broadcast', `--output=${outputFile}`, directory, snapshotName]
+function spawnExporter({ command, snapshotFile, outputFile }: Options) {
+  const [executable, ...leadingArguments] = command
+  const snapshot = path.parse(snapshotFile)
+  const output = path.parse(outputFile)
+  const scriptArguments = [snapshot.dir, snapshot.name, EXPORT_PRESET_ID, output.dir, output.name]
+  return spawn(executable, [...leadingArguments, EXPORT_SCRIPT, ...scriptArguments], {
+    env: { ...process.env, ARDOUR_EXPORT_FORMATS_PATH: snapshot.dir },
+    stdio: 'ignore',
+    windowsHide: true,
+  })
 }
 
-function parseProgress(line: string): number {
-  const [, percent = '0'] = PROGRESS_PATTERN.exec(line) ?? []
-  return Math.min(Number(percent.replace(',', '.')) / 100, 1)
+/** Returns the function that stops watching. */
+function watchFileGrowth(file: string, onGrowth: (size: number) => void): () => void {
+  let lastSize = 0
+  let isWatching = true
+
+  async function checkSize() {
+    const { size } = await stat(file).catch(() => ({ size: 0 }))
+    if (!isWatching || size <= lastSize) return
+    lastSize = size
+    onGrowth(size)
+  }
+
+  const timer = setInterval(() => void checkSize(), POLL_INTERVAL_MS)
+  return () => {
+    isWatching = false
+    clearInterval(timer)
+  }
 }

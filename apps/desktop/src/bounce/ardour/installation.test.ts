@@ -3,28 +3,33 @@ import path from 'node:path'
 import { createTemporaryDirectory } from '../testing/temporaryDirectory'
 import { chooseInstallation, findInstallations } from './installation'
 
-it.each([
-  ['bin/ardour7-export', 'bin/ardour7-lua', 7],
-  ['Ardour9.app/Contents/MacOS/ardour9-export', 'Ardour9.app/Contents/MacOS/ardour9-lua', 9],
-  ['Ardour-8.12.0/bin/ardour8-export', 'Ardour-8.12.0/bin/ardour8-lua', 8],
-  ['Ardour10/bin/ardour10-export.exe', 'Ardour10/bin/ardour10-lua.exe', 10],
-])('finds %s', async (exporter, luaTool, majorVersion) => {
+function createInstallationRoot(luaTool: string) {
   const root = createTemporaryDirectory()
-  mkdirSync(path.dirname(path.join(root, exporter)), { recursive: true })
-  writeFileSync(path.join(root, exporter), '')
+  mkdirSync(path.dirname(path.join(root, luaTool)), { recursive: true })
+  writeFileSync(path.join(root, luaTool), '')
+  return {
+    root,
+    locations: { binaryDirectories: [path.join(root, 'bin')], applicationDirectories: [root] },
+  }
+}
 
-  const installations = await findInstallations({
-    binaryDirectories: [path.join(root, 'bin')],
-    applicationDirectories: [root],
-  })
+it.each([
+  ['bin/ardour7-lua', 7],
+  ['Ardour9.app/Contents/MacOS/ardour9-lua', 9],
+  ['Ardour-8.12.0/bin/ardour8-lua', 8],
+  ['Ardour10/bin/ardour10-lua.exe', 10],
+])('finds %s', async (luaTool, majorVersion) => {
+  const { root, locations } = createInstallationRoot(luaTool)
 
-  expect(installations).toEqual([
-    {
-      majorVersion,
-      exportCommand: [path.join(root, exporter)],
-      luaCommand: [path.join(root, luaTool)],
-    },
-  ])
+  const installations = await findInstallations(locations)
+
+  expect(installations).toEqual([{ majorVersion, command: [path.join(root, luaTool)] }])
+})
+
+it('ignores Ardour 6', async () => {
+  const { locations } = createInstallationRoot('bin/ardour6-lua')
+
+  expect(await findInstallations(locations)).toEqual([])
 })
 
 it.each([

@@ -4,7 +4,9 @@ import { homedir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
 
-const EXPORTER_NAME_PATTERN = /^ardour(\d+)-export(\.exe)?$/i
+/** Ardour 7.1 introduced the Lua export API. */
+const MIN_MAJOR_VERSION = 7
+const LUA_TOOL_NAME_PATTERN = /^ardour(\d+)-lua(\.exe)?$/i
 const PLUGIN_LIST_SCRIPT = path.join(__dirname, 'listPlugins.lua')
 const PLUGIN_LIST_TIMEOUT_MS = 60_000
 
@@ -13,8 +15,8 @@ export type Command = [string, ...string[]]
 
 export type ArdourInstallation = {
   majorVersion: number
-  exportCommand: Command
-  luaCommand: Command
+  /** Runs a Lua script in Ardour's engine, without its user interface. */
+  command: Command
 }
 
 type SearchLocations = {
@@ -44,11 +46,12 @@ export async function findInstallations(
   ])
   const directories = [...locations.binaryDirectories, ...bundleDirectories]
 
-  return (await findEntries(directories, EXPORTER_NAME_PATTERN)).map((exporter) => ({
-    majorVersion: Number(EXPORTER_NAME_PATTERN.exec(path.basename(exporter))?.[1]),
-    exportCommand: [exporter],
-    luaCommand: [exporter.replace(/export(?=(\.exe)?$)/i, 'lua')],
-  }))
+  return (await findEntries(directories, LUA_TOOL_NAME_PATTERN))
+    .map<ArdourInstallation>((luaTool) => ({
+      majorVersion: Number(LUA_TOOL_NAME_PATTERN.exec(path.basename(luaTool))?.[1]),
+      command: [luaTool],
+    }))
+    .filter(({ majorVersion }) => majorVersion >= MIN_MAJOR_VERSION)
 }
 
 /** Prefers the version that saved the project, since each version has its own plug-in scan. */
@@ -64,7 +67,7 @@ export function chooseInstallation(
 
 /** Asks Ardour for the unique ids of its plug-ins. Resolves to `undefined` if that fails. */
 export async function listInstalledPlugins(
-  { luaCommand: [executable, ...leadingArguments] }: ArdourInstallation,
+  { command: [executable, ...leadingArguments] }: ArdourInstallation,
   signal: AbortSignal,
 ): Promise<Set<string> | undefined> {
   try {

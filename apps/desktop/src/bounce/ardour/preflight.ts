@@ -14,7 +14,7 @@ import {
 import { resolveExportDirectory, resolveProjectFile } from './projectPaths'
 import type { RunPlan } from './realRun'
 import { getJobTracks, getRoutingEntries, planRounds } from './rounds'
-import { loadSession, type Session } from './session/session'
+import { estimateFileBytes, loadSession } from './session/session'
 import { readSessionFile } from './session/sessionFile'
 import { getRenderedRoutes } from './stemPath'
 
@@ -66,9 +66,9 @@ export async function runPreflight(
   reportValidation(checks.checkPlugins(renderedRoutes, await installedPlugins))
 
   if (!installation) return undefined
-  const { exportCommand } = installation
+  const { command } = installation
   const { bitDepth } = settings
-  return { kind, projectFile, fingerprint, exportCommand, bitDepth, exportDirectory, fileNames }
+  return { kind, projectFile, fingerprint, command, bitDepth, exportDirectory, fileNames }
 }
 
 /** Reports the `daw` and `project` validations. Resolves to `undefined` without a usable project. */
@@ -94,8 +94,4 @@ async function openProject(request: PreflightRequest, context: JobContext) {
     reportValidation({ id: 'project', status: 'fail', ...toBounceMessage(error) })
     return undefined
   }
-}
-
-function estimateFileBytes({ range, sampleRate, channelCount }: Session, bitDepth: number): number {
-  return (range?.durationSeconds ?? 0) * sampleRate * channelCount * (bitDepth / 8)
 }

@@ -53,7 +53,7 @@ it('does not warn about a track that only drives a sidechain', async () => {
 
 it('warns when Ardour cannot list its plug-ins', async () => {
   const { runPreflight, installations } = await createProjectFixture({ masterPlugins: [REVERB] })
-  installations[0].luaCommand = [process.execPath, '--eval', 'process.exit(1)']
+  installations[0].command = [process.execPath, '--eval', 'process.exit(1)']
 
   const { findings } = await runPreflight()
 

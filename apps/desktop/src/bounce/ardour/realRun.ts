@@ -7,11 +7,12 @@ import { assertOutputsAbsent, publishOutput } from '../output/exportDirectory'
 import { checkOutputLevels, type OutputLevel } from '../output/outputLevels'
 import { measureWavFile } from '../output/wavFile'
 import { runExporter, type ExporterResult } from './exporter'
+import { writeExportPreset } from './exportPreset'
 import { computeFingerprint } from './fingerprint'
 import type { Command } from './installation'
 import { planRounds } from './rounds'
 import { copyWritableFiles, createScratchDirectory } from './scratchProject'
-import { loadSession, type Session } from './session/session'
+import { estimateFileBytes, loadSession, type Session } from './session/session'
 import { readSessionFile } from './session/sessionFile'
 import { renderSnapshot } from './snapshot'
 import { getRenderedRoutes } from './stemPath'
@@ -23,19 +24,21 @@ export type RunPlan = {
   kind: BounceKind
   projectFile: string
   fingerprint: string
-  exportCommand: Command
+  command: Command
   bitDepth: BounceSettings['bitDepth']
   exportDirectory: string
   fileNames: string[]
 }
 
 export async function exportFiles(plan: RunPlan, context: JobContext): Promise<void> {
-  const { exportCommand, bitDepth, exportDirectory, fileNames } = plan
+  const { command, bitDepth, exportDirectory, fileNames } = plan
   const { session, rounds, assertAudioUnchanged } = await reopenProject(plan)
+  const fileBytes = estimateFileBytes(session, bitDepth)
   assertOutputsAbsent(exportDirectory, fileNames)
 
   await runInTemporaryDirectories(exportDirectory, async (scratchDirectory, stagingDirectory) => {
     await copyWritableFiles(session, scratchDirectory)
+    await writeExportPreset(scratchDirectory, bitDepth)
     const snapshotFile = path.join(scratchDirectory, SNAPSHOT_FILE_NAME)
     const levels: OutputLevel[] = []
 
@@ -49,12 +52,11 @@ export async function exportFiles(plan: RunPlan, context: JobContext): Promise<v
       reportRoundProgress(0)
       await writeFile(snapshotFile, renderSnapshot(session, round))
       const result = await runExporter({
-        command: exportCommand,
+        command,
         snapshotFile,
         outputFile,
-        bitDepth,
         signal: context.signal,
-        onProgress: reportRoundProgress,
+        onProgress: (writtenBytes) => reportRoundProgress(Math.min(writtenBytes / fileBytes, 1)),
       })
       const { peak } = await verifyOutput({ session, result, outputFile, fileName })
       assertAudioUnchanged()
@@ -118,7 +120,7 @@ type RoundOutput = {
   fileName: string
 }
 
-/** Ardour also exits with 0 after a failed export, so the file itself is checked. */
+/** The exit code alone does not prove that the file is complete. */
 async function verifyOutput({ session, result, outputFile, fileName }: RoundOutput) {
   if (result.status === 'stalled') {
     const params = { fileName, seconds: result.timeoutMs / 1_000 }

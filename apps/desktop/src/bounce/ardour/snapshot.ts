@@ -17,6 +17,8 @@ export function renderSnapshot(session: Session, round: Round): string {
     ...strips.flatMap((strip) => findControls(strip, 'solo')),
     // The exporter would otherwise open the ports of the project's control surfaces.
     ...findElements(root, 'ControlProtocols'),
+    // The settings of Ardour's export dialog would otherwise change the output's name.
+    ...findElements(root, 'Extra', 'ExportFilename'),
     ...(round.kind === 'stem' ? findElementsOutsideStem(session, round) : []),
   ]
 

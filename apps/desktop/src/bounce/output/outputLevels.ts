@@ -2,8 +2,8 @@ import type { ValidationResult } from '../bounceEngine'
 import type { BounceSettings } from '../bounceSettings'
 import { createListResult } from '../validationResults'
 
-/** −120 dBFS. Plug-ins leave noise below this in a floating-point file. */
-const SILENCE_PEAK = 1e-6
+/** Above the dither at 16 bits, and otherwise above the noise that idle plug-ins leave. */
+const SILENCE_PEAKS = { 16: 1e-4, 24: 1e-6, 32: 1e-6 }
 
 export type OutputLevel = { fileName: string; peak: number }
 
@@ -14,7 +14,7 @@ export function checkOutputLevels(
 ): ValidationResult[] {
   const findNames = (isAffected: (peak: number) => boolean) =>
     levels.filter(({ peak }) => isAffected(peak)).map(({ fileName }) => fileName)
-  const silentNames = findNames((peak) => peak < SILENCE_PEAK)
+  const silentNames = findNames((peak) => peak < SILENCE_PEAKS[bitDepth])
   const clippedNames = findNames((peak) => peak >= 1 && bitDepth !== 32)
 
   return [

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { encodeMonoWav } from '@levare/dev/ardour/mediaFiles'
+import { encodeWav } from '@levare/dev/ardour/mediaFiles'
 import { createTemporaryDirectory } from '../testing/temporaryDirectory'
 import { measureWavFile } from './wavFile'
 
@@ -12,7 +12,7 @@ function writeTemporaryFile(content: Buffer) {
 
 function encodeLateHit(bitDepth: number) {
   const getSample = (seconds: number) => (seconds > 9.9 ? -0.25 : 0)
-  return encodeMonoWav({ sampleRate: 48_000, frameCount: 480_000, bitDepth, getSample })
+  return encodeWav({ sampleRate: 48_000, frameCount: 480_000, bitDepth, getSample })
 }
 
 it.each([16, 24, 32])('finds a peak at the end of a %i-bit file', async (bitDepth) => {

@@ -39,3 +39,8 @@ export function loadSession(file: Pick<SessionFile, 'path' | 'text'>): Session {
     media: createMediaIndex(root, directory),
   }
 }
+
+export function estimateFileBytes(session: Session, bitDepth: number): number {
+  const { range, sampleRate, channelCount } = session
+  return (range?.durationSeconds ?? 0) * sampleRate * channelCount * (bitDepth / 8)
+}
