@@ -1,56 +1,19 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
-import type { english } from '@levare/desktop/console/src/i18n/en'
-import { horns, violins } from '@levare/desktop/src/articulation/testing/orchestraSets'
 import { DEFAULT_PRESET } from '@levare/desktop/src/mapping/defaultPreset'
 import { createFakeMidiDriver } from '@levare/desktop/src/midi/testing/fakeMidiDriver'
-import { pairTestPhone, type DesktopEnvironment } from '@levare/desktop/src/testing/testDesktop'
-import type { Page } from '@playwright/test'
-import { createProjectFile, lockPairing, openConsole, requestPairing } from './fixtures'
-
-type Context = { page: Page; environment: DesktopEnvironment; text: typeof english }
-
-async function openPage({ page, environment }: Context, pageName: string, overrides = {}) {
-  const desktop = await environment.startDesktop(overrides)
-  await openConsole(page, desktop, pageName)
-  return desktop
-}
-
-function clickButton({ page }: Context, name: string) {
-  return page.getByRole('button', { name }).first().click()
-}
-
-async function openStreaming(context: Context) {
-  const phone = await pairTestPhone(await openPage(context, 'mappings'))
-  await phone.streamPose(
-    { pitch: 0.18, roll: -0.21, yaw: 0.24, ax: 0.3, ay: -0.12, az: 0.5 },
-    { x: 0.02, y: 0.08, z: -0.03, tracking: 'normal' },
-  )
-  await context.page.getByTestId('curve-point').first().waitFor()
-}
-
-async function openSets(context: Context) {
-  const { services } = await openPage(context, 'articulation')
-  services.updatePreferences({ articulationSets: [horns, violins] })
-  services.articulationTracker.selectArticulation('violins', 'Legato con sordino')
-  await context.page.getByRole('button', { pressed: true }).waitFor()
-}
-
-function openBouncer(context: Context) {
-  return openPage(context, 'bouncer', { projectFile: createProjectFile(context.environment) })
-}
-
-async function startPreflight(context: Context, scenario, expectedText = '.wav') {
-  const { bounceEngine } = await openBouncer(context)
-  bounceEngine.setScenario(scenario)
-  await clickButton(context, 'Preflight Main Presets')
-  await context.page.getByRole('listitem').getByText(expectedText).first().waitFor()
-}
-
-async function startRun(context: Context, scenario, expectedText: string) {
-  await startPreflight(context, scenario)
-  await clickButton(context, context.text.bouncer.startRun)
-  await context.page.getByText(expectedText).waitFor()
-}
+import { pairTestPhone } from '@levare/desktop/src/testing/testDesktop'
+import { lockPairing, requestPairing } from './fixtures'
+import {
+  clickButton,
+  openBouncer,
+  openPage,
+  openSets,
+  openStreaming,
+  rewriteHostMessages,
+  startPreflight,
+  startRun,
+  type Context,
+} from './stateSteps'
 
 /** Each function drives a new desktop's console to one state, in any language. */
 export const consoleStates: Record<string, (context: Context) => Promise<unknown>> = {
@@ -66,6 +29,15 @@ export const consoleStates: Record<string, (context: Context) => Promise<unknown
   async 'pairing locked'(context) {
     await lockPairing(await openPage(context, 'connect'))
     await context.page.getByRole('timer').waitFor()
+  },
+  async 'pairing disabled'(context) {
+    await rewriteHostMessages(context, '"status":"ready"', '"status":"disabled"')
+    await openPage(context, 'connect')
+  },
+  async 'render error'(context) {
+    await rewriteHostMessages(context, '"phones":[]', '"phones":null')
+    await context.page.goto((await context.environment.startDesktop()).consoleUrl)
+    await context.page.getByText(context.text.host.errorTitle).waitFor()
   },
   async 'host stopped'(context) {
     const desktop = await openPage(context, 'connect')
@@ -83,6 +55,7 @@ export const consoleStates: Record<string, (context: Context) => Promise<unknown
     await context.page.getByText(context.text.notices.saveAgain).waitFor()
   },
   streaming: openStreaming,
+  'tracking lost': (context) => openStreaming(context, 'limited'),
   async 'mapping editor with an invalid field'(context) {
     await openStreaming(context)
     await clickButton(context, 'Solo')
@@ -118,7 +91,10 @@ export const consoleStates: Record<string, (context: Context) => Promise<unknown
     await context.page.getByText(context.text.articulation.listening).waitFor()
   },
   'no project': (context) => openPage(context, 'bouncer'),
-  'bouncer idle': openBouncer,
+  async 'bouncer idle with an invalid pattern'(context) {
+    await openBouncer(context)
+    await context.page.getByLabel(context.text.bounceSetup.pattern).fill('{track}')
+  },
   async 'project picker'(context) {
     await openBouncer(context)
     await clickButton(context, context.text.bounceSetup.projectFile.label)
@@ -145,6 +121,12 @@ export const consoleStates: Record<string, (context: Context) => Promise<unknown
   'run error': (context) => startRun(context, 'runError', context.text.bouncer.phases.error),
   completed: (context) => startRun(context, 'longNames', context.text.bouncer.phases.completed),
   settings: (context) => openPage(context, 'settings'),
+  async 'MIDI port errors'(context) {
+    const { services, midiDriver } = await openPage(context, 'settings')
+    midiDriver.system.busyPortNames = ['Keystation 88']
+    services.updatePreferences({ midi: { outputPort: 'MIDISport', inputPort: 'Keystation 88' } })
+    await context.page.getByText(context.text.settings.portErrors.missing).waitFor()
+  },
   'no virtual ports': (context) =>
     openPage(context, 'settings', {
       midiDriver: createFakeMidiDriver({ canCreateVirtualPorts: false }),

@@ -3,8 +3,7 @@ import type { Articulation } from '../server/ArticulationSource'
 import type { ArticulationSet } from './articulationSet'
 import { isSameTrigger, parseTriggerEvent, type TriggerEvent } from './trigger'
 
-export type ArticulationSelection = { setId?: string; techniqueId?: string }
-export type ArticulationTracker = ReturnType<typeof createArticulationTracker>
+type ArticulationSelection = { setId?: string; techniqueId?: string }
 
 /** Follows the current set and, as a sampler does, the last technique of every set. */
 export function createArticulationTracker(initialSets: ArticulationSet[]) {

@@ -7,7 +7,7 @@ const PROJECT_EXTENSION = '.ardour'
 
 const collator = new Intl.Collator(undefined, { numeric: true })
 
-export type DirectoryEntry = { name: string; path: string; isDirectory: boolean }
+type DirectoryEntry = { name: string; path: string; isDirectory: boolean }
 
 export type DirectoryListing = {
   directory: string

@@ -1,5 +1,5 @@
-export type MidiOutputPort = { send: (message: number[]) => void; close: () => void }
-export type MidiInputPort = { close: () => void }
+type MidiOutputPort = { send: (message: number[]) => void; close: () => void }
+type MidiInputPort = { close: () => void }
 
 /** The operating system's MIDI ports. A `portName` of `null` creates the virtual port. */
 export type MidiDriver = {

@@ -7,15 +7,13 @@ export const midiSettingsSchema = z.object({
   inputPort: z.string().nullable(),
 })
 
-export type MidiSettings = z.infer<typeof midiSettingsSchema>
-export type PortStatus = 'open' | 'notSelected' | 'missing' | 'failed'
-export type PortState = { status: PortStatus; portNames: string[] }
+type MidiSettings = z.infer<typeof midiSettingsSchema>
+type PortStatus = 'open' | 'notSelected' | 'missing' | 'failed'
+type PortState = { status: PortStatus; portNames: string[] }
 
 export type MidiState =
   | { isAvailable: false }
   | { isAvailable: true; canCreateVirtualPorts: boolean; output: PortState; input: PortState }
-
-export type MidiPorts = ReturnType<typeof createMidiPorts>
 
 /** Holds at most one open port, and reopens it only when its name or presence changes. */
 function createPortConnection<Port extends { close: () => void }>(

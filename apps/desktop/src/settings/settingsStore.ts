@@ -15,8 +15,6 @@ export type StorageState = {
   saveErrorCode: string | null
 }
 
-export type SettingsStore = ReturnType<typeof createSettingsStore>
-
 /** Changes apply at once and are written in the background. A failed write keeps them in memory. */
 export function createSettingsStore(dataDirectory: string) {
   const filePath = path.join(dataDirectory, 'settings.json')

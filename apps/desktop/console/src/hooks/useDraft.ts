@@ -1,6 +1,6 @@
 import { useState, type ChangeEvent, type KeyboardEvent } from 'react'
 
-export type DraftOptions = {
+type DraftOptions = {
   value: string
   /** Returns the error message for invalid text. */
   validateText: (text: string) => string | undefined

@@ -2,6 +2,7 @@ import { LOCALES } from '@levare/desktop/src/settings/settings'
 import { useTranslation } from 'react-i18next'
 import { Page } from '../components/layout/Page'
 import { MidiSection } from '../components/settings/MidiSection'
+import { PathText } from '../components/ui/PathText'
 import { Section } from '../components/ui/Section'
 import { SegmentedControl } from '../components/ui/SegmentedControl'
 import { updatePreferences, useHostState, usePreferences } from '../stores/consoleStore'
@@ -18,7 +19,9 @@ function DataSection() {
         </div>
         <div>
           <dt className="type-bodyEmphasis">{t('settings.file')}</dt>
-          <dd className="type-mono wrap-anywhere text-textMuted select-all">{filePath}</dd>
+          <dd className="text-textMuted select-all">
+            <PathText path={filePath} />
+          </dd>
         </div>
       </dl>
     </Section>

@@ -1,6 +1,6 @@
 import type { MidiDriver } from '../MidiDriver'
 
-export type FakeMidiSystem = {
+type FakeMidiSystem = {
   isAvailable: boolean
   canCreateVirtualPorts: boolean
   portNames: string[]

@@ -2,6 +2,7 @@ import { BIT_DEPTHS, type BounceSettings } from '@levare/desktop/src/bounce/boun
 import { ChevronRight } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { getBaseName, getParentPath } from '../../lib/paths'
+import { PathText } from '../ui/PathText'
 import { Section } from '../ui/Section'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { FileNamePatternField } from './FileNamePatternField'
@@ -35,9 +36,11 @@ export function BounceSetup({ settings, onChange, onBrowse }: Props) {
               <span className="type-bodyEmphasis">
                 {getBaseName(settings[setting]) || t(`bounceSetup.${setting}.unset`)}
               </span>
-              <span className="type-mono break-all text-textSubtle">
-                {getParentPath(settings[setting])}
-              </span>
+              {settings[setting] && (
+                <span className="text-textSubtle">
+                  <PathText path={getParentPath(settings[setting])} />
+                </span>
+              )}
             </span>
             <ChevronRight size={18} className="text-textMuted" />
           </button>

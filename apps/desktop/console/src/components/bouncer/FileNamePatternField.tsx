@@ -47,7 +47,7 @@ export function FileNamePatternField({ pattern, projectName, onCommit }: Props) 
             key={token}
             type="button"
             aria-label={t('bounceSetup.appendToken', { token })}
-            className="type-mono min-h-9 grow rounded-badge bg-surfaceVariant px-1 transition hover:bg-divider active:translate-y-px"
+            className="type-mono min-h-target grow rounded-badge bg-surfaceVariant px-1 transition hover:bg-divider active:translate-y-px"
             onClick={() => commitText(text ? `${text}_${token}` : token)}
           >
             {token}

@@ -13,7 +13,7 @@ export function IdleSummary({ onChooseProject }: Props) {
 
   if (projectFile) {
     return (
-      <BracketFrame tone="neutral">
+      <BracketFrame tone="neutral" className="min-h-40 content-center">
         <p className="type-sectionLabel mb-1 text-textMuted">{t('bouncer.noJob')}</p>
         <h2 className="type-heading">{t('bouncer.idleTitle')}</h2>
         <p className="type-detail mt-1 text-textMuted">{t('bouncer.idleDescription')}</p>

@@ -28,7 +28,7 @@ export function JobSummary({ job }: Props) {
   const count = phase === 'preflightFailed' ? failureCount : job.roundCount
 
   return (
-    <BracketFrame tone={PHASE_TONES[phase]}>
+    <BracketFrame tone={PHASE_TONES[phase]} className="min-h-40 content-center">
       <div className="flex items-end justify-between gap-3">
         <div aria-live="polite">
           <p className="type-sectionLabel mb-1 text-textMuted">

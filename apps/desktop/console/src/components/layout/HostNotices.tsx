@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useLocation, useNavigate } from 'react-router'
 import { hostApi, trackRequest, useConsoleStore, useHostState } from '../../stores/consoleStore'
 import { Notice } from '../ui/Notice'
+import { PathText } from '../ui/PathText'
 
 /** What needs attention on any page. A notice is omitted on the page that shows its subject. */
 export function HostNotices() {
@@ -33,7 +34,7 @@ export function HostNotices() {
       {saveErrorCode && (
         <Notice tone="danger" action={{ label: t('notices.saveAgain'), onClick: saveSettings }}>
           {t('notices.saveFailed', { code: saveErrorCode })}
-          <span className="type-mono mt-1 block">{filePath}</span>
+          <PathText path={filePath} />
         </Notice>
       )}
       {backupPath && (
@@ -42,7 +43,7 @@ export function HostNotices() {
           action={{ label: t('notices.dismiss'), onClick: acknowledgeBackup }}
         >
           {t('notices.settingsUnreadable')}
-          <span className="type-mono mt-1 block">{backupPath}</span>
+          <PathText path={backupPath} />
         </Notice>
       )}
       {midiStatus !== 'open' && pathname !== '/settings' && (

@@ -2,6 +2,8 @@ import { createIntegerRange } from '../../lib/collections'
 import { useHostState } from '../../stores/consoleStore'
 
 const RADIUS = 80
+/** The displacement at full pitch or roll. It keeps the horizon inside the disc. */
+const MAX_OFFSET = 0.8 * RADIUS
 const TICK_ANGLES = createIntegerRange(0, 35).map((index) => index * 10)
 
 /** Decorative: the meters beside it state the same values. */
@@ -14,9 +16,9 @@ export function AttitudeIndicator() {
       </clipPath>
       <circle r={RADIUS} className="fill-surface" />
       <g clipPath="url(#attitude-disc)">
-        <g transform={`rotate(${roll * 90}) translate(0 ${-pitch * RADIUS})`}>
+        <g transform={`rotate(${roll * 90}) translate(0 ${-pitch * MAX_OFFSET})`}>
           <rect x={-RADIUS} width={2 * RADIUS} height={2 * RADIUS} className="fill-primary" />
-          <rect x={roll * 56 - 12} y="-24" width="24" height="24" className="fill-danger" />
+          <rect x={roll * MAX_OFFSET - 12} y="-24" width="24" height="24" className="fill-danger" />
         </g>
       </g>
       {TICK_ANGLES.map((angle) => (

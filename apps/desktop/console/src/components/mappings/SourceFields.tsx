@@ -19,7 +19,7 @@ export function SourceFields({ mapping: { source }, onChange }: MappingFieldsPro
   return (
     <Section title={t('mappings.source')}>
       {source.map((term, index) => (
-        <div key={index} className="grid gap-x-3 gap-y-2 @lg:grid-cols-[2fr_1fr]">
+        <div key={index} className="grid gap-x-3 gap-y-1 @max-lg:mb-3 @lg:grid-cols-[2fr_1fr]">
           <div className="flex min-w-0 gap-2">
             <span className="mt-9.5">
               <AxisShape axis={term.axis} />

@@ -3,7 +3,7 @@ export const connect = {
   subtitle: 'Shape your sound with your hand.',
   code: 'Pairing code',
   ready: 'Type this code on your phone',
-  readyHint: 'Open Levare on a phone on the same Wi-Fi and tap {{hostName}}.',
+  readyHint: 'With your phone on the same network, open Levare and tap {{hostName}}.',
   requested: '{{name}} wants to pair',
   requestedHint: 'If that is your phone, type this code on it.',
   locked: 'Pairing is locked',
