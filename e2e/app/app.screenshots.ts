@@ -18,7 +18,8 @@ const VARIANTS: Record<string, Variant> = {
   'tablet-dark-de': { model: 'tabletPortrait', colorScheme: 'dark', language: 'de' },
 }
 
-const COLUMN_COUNTS = { smallPhone: 7, phone: 7, tablet: 4, tabletPortrait: 7 }
+const COLUMN_COUNTS = { smallPhone: 6, phone: 6, tablet: 3, tabletPortrait: 5 }
+const ROWS_PER_SHEET = 2
 
 for (const [screenName, states] of Object.entries(statesByScreen)) {
   test(`app: ${screenName}`, async ({ browser, launchApp }) => {
@@ -36,12 +37,16 @@ for (const [screenName, states] of Object.entries(statesByScreen)) {
     }
 
     for (const [variantName, screenshots] of Object.entries(screenshotsByVariant)) {
-      await writeContactSheet(
-        browser,
-        `app-${screenName}-${variantName}`,
-        screenshots,
-        COLUMN_COUNTS[VARIANTS[variantName].model],
-      )
+      const columnCount = COLUMN_COUNTS[VARIANTS[variantName].model]
+      for (let sheetNumber = 1; screenshots.length > 0; sheetNumber++) {
+        const name = `app-${screenName}-${variantName}-${sheetNumber}`
+        await writeContactSheet(
+          browser,
+          name,
+          screenshots.splice(0, columnCount * ROWS_PER_SHEET),
+          columnCount,
+        )
+      }
     }
   })
 }

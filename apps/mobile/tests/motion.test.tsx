@@ -98,7 +98,8 @@ it('commits only for the readouts and the CC values while streaming at 100 Hz', 
 it('offers Sensor only without AR support', async () => {
   await launchPairedApp(({ arTracker }) => arTracker.setSupported(false))
 
-  expect(screen.getByRole('radio')).toHaveTextContent('Sensor')
+  expect(screen.getByText(/^Sensor mode/)).toBeOnTheScreen()
+  expect(screen.queryByRole('radio')).toBeNull()
 })
 
 it('asks for the camera when AR is first chosen', async () => {

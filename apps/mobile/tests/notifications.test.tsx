@@ -21,7 +21,7 @@ it('check 10: notifies of the start, each round and the completion with the phon
     ['Round 1 of 4 finished', true],
     ['Round 2 of 4 finished', true],
     ['Round 3 of 4 finished', true],
-    ['Round 4 of 4 finished', expect.any(Boolean)],
+    ['Round 4 of 4 finished', true],
     ['Bounce complete', true],
   ])
 })

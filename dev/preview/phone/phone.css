@@ -15,3 +15,13 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* Yoga, unlike CSS, lets text shrink below its longest word. */
+div[dir='auto'] {
+  min-width: 0;
+}
+
+/* Focusing an input in a sheet that is still sliding in would scroll the sheet's wrapper. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}

@@ -32,6 +32,13 @@ export const pairingStates: AppStates = {
       await app.expectText(expectedText)
     }
   },
+  success: async (app) => {
+    await app.openPairing()
+    await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 2_000)
+    await app.enterCode('123456')
+    await app.expectText('Paired.')
+    await app.page.clock.runFor(1_000)
+  },
   'connection lost': async (app) => {
     await app.openPairing()
     await app.host.restart()

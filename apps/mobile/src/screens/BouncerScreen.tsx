@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { JobPanes } from '../components/bouncer/JobPanes'
 import { ConnectionHeader } from '../components/connection/ConnectionHeader'
 import { LinkIllustration } from '../components/connection/LinkIllustration'
-import { Screen, ScreenBody } from '../components/layout/Screen'
+import { Screen } from '../components/layout/Screen'
+import { ScreenBody } from '../components/layout/ScreenBody'
 import { StorageNotice } from '../components/layout/StorageNotice'
 import { Button } from '../components/ui/Button'
 import { EmptyState } from '../components/ui/EmptyState'
@@ -24,7 +25,7 @@ export function BouncerScreen() {
       {hasHost ? (
         <JobPanes />
       ) : (
-        <ScreenBody isLast>
+        <ScreenBody isCentered>
           <EmptyState
             illustration={<LinkIllustration link="missing" />}
             title={t('bouncer.noHost.title')}

@@ -5,7 +5,9 @@ import { DriftingShapes } from '../components/connect/DriftingShapes'
 import { NetworkHostsSection } from '../components/connect/NetworkHostsSection'
 import { SavedHostsSection } from '../components/connect/SavedHostsSection'
 import { ConnectionNotice } from '../components/connection/ConnectionNotice'
-import { Screen, ScreenBody, ScreenFooter } from '../components/layout/Screen'
+import { Screen } from '../components/layout/Screen'
+import { ScreenBody } from '../components/layout/ScreenBody'
+import { ScreenFooter } from '../components/layout/ScreenFooter'
 import { StorageNotice } from '../components/layout/StorageNotice'
 import { PairingSheet } from '../components/pairing/PairingSheet'
 import { Button } from '../components/ui/Button'
@@ -28,7 +30,7 @@ export function ConnectScreen() {
       <DriftingShapes />
       <Screen>
         <StorageNotice />
-        <ScreenBody>
+        <ScreenBody hasFooter>
           <BrandHeader />
           <ConnectionNotice />
           <SavedHostsSection />

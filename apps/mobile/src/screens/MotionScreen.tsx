@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { ConnectionHeader } from '../components/connection/ConnectionHeader'
-import { Screen, ScreenBody } from '../components/layout/Screen'
+import { Screen } from '../components/layout/Screen'
+import { ScreenBody } from '../components/layout/ScreenBody'
 import { StorageNotice } from '../components/layout/StorageNotice'
 import { Pane, PaneRow } from '../components/layout/Panes'
 import { ArticulationPanel } from '../components/motion/ArticulationPanel'
@@ -24,13 +25,13 @@ export function MotionScreen() {
       <StorageNotice />
       <PaneRow>
         <Pane>
-          <ScreenBody scrollEnabled={!isHeld}>
+          <ScreenBody hasFooter isScrollLocked={isHeld}>
             <ModeSelector />
             <StreamingNotice />
             <SourceNotices />
             <ArticulationPanel />
             {hasTwoPanes ? (
-              <CcTiles isGrid />
+              <CcTiles />
             ) : (
               <LiveMeters>
                 <CcTiles />
@@ -41,7 +42,7 @@ export function MotionScreen() {
         </Pane>
         {hasTwoPanes && (
           <Pane>
-            <ScreenBody scrollEnabled={!isHeld} isLast>
+            <ScreenBody isScrollLocked={isHeld}>
               <LiveMeters />
             </ScreenBody>
           </Pane>

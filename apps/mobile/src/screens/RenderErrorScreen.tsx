@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
 import type { FallbackProps } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Screen, ScreenBody } from '../components/layout/Screen'
+import { Screen } from '../components/layout/Screen'
+import { ScreenBody } from '../components/layout/ScreenBody'
 import { Button } from '../components/ui/Button'
 import { EmptyState } from '../components/ui/EmptyState'
 import { RefreshCwIcon } from '../components/ui/icons'
@@ -18,26 +18,20 @@ export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps) {
 
   return (
     <Screen>
-      <ScreenBody>
-        <View style={styles.centered}>
-          <EmptyState
-            illustration={<Logo size={84} />}
-            title={t('common.renderError.title')}
-            message={t('common.renderError.message')}
-          >
-            <Button
-              variant="primary"
-              icon={RefreshCwIcon}
-              label={t('common.renderError.action')}
-              onPress={resetErrorBoundary}
-            />
-          </EmptyState>
-        </View>
+      <ScreenBody isCentered>
+        <EmptyState
+          illustration={<Logo size={84} />}
+          title={t('common.renderError.title')}
+          message={t('common.renderError.message')}
+        >
+          <Button
+            variant="primary"
+            icon={RefreshCwIcon}
+            label={t('common.renderError.action')}
+            onPress={resetErrorBoundary}
+          />
+        </EmptyState>
       </ScreenBody>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: 'center' },
-})

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { Screen, ScreenBody } from '../components/layout/Screen'
+import { Screen } from '../components/layout/Screen'
+import { ScreenBody } from '../components/layout/ScreenBody'
 import { StackHeader } from '../components/layout/StackHeader'
 import { RoutingIllustration } from '../components/routing/RoutingIllustration'
 import { RoutingList } from '../components/routing/RoutingList'
@@ -19,7 +20,7 @@ export function RoutingMapScreen() {
       {routing?.entries.length ? (
         <RoutingList routing={routing} />
       ) : (
-        <ScreenBody isLast>
+        <ScreenBody isCentered>
           <EmptyState
             illustration={<RoutingIllustration />}
             title={t('routing.noMap.title')}

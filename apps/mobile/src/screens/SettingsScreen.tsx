@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { Screen, ScreenBody } from '../components/layout/Screen'
+import { Screen } from '../components/layout/Screen'
+import { ScreenBody } from '../components/layout/ScreenBody'
 import { ScreenHeader } from '../components/layout/ScreenHeader'
 import { StorageNotice } from '../components/layout/StorageNotice'
 import { AboutSection } from '../components/settings/AboutSection'
@@ -15,7 +16,7 @@ export function SettingsScreen() {
     <Screen>
       <ScreenHeader title={t('common.tabs.Settings')} />
       <StorageNotice />
-      <ScreenBody isLast>
+      <ScreenBody>
         <MotionSection />
         <InvertAxesSection />
         <GeneralSection />

@@ -1,8 +1,10 @@
 import { darkColors, lightColors, type Colors } from '@levare/shared/theme'
-import { useColorScheme } from 'react-native'
+import { createContext, useContext } from 'react'
+
+export const IsDarkContext = createContext(false)
 
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark'
+  return useContext(IsDarkContext)
 }
 
 export function useColors(): Colors {

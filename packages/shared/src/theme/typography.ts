@@ -47,6 +47,7 @@ export const maxTextScales: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,
   heading: 1.5,
+  controlLarge: 1.5,
   tabLabel: 1,
 }
 

@@ -2,7 +2,7 @@ import { useAppStore } from '../../hooks/useApplication'
 import { useWindowClass } from '../../hooks/useWindowClass'
 import { ConnectionNotice } from '../connection/ConnectionNotice'
 import { Pane, PaneRow } from '../layout/Panes'
-import { ScreenBody } from '../layout/Screen'
+import { ScreenBody } from '../layout/ScreenBody'
 import { BounceKindsSection } from './BounceKindsSection'
 import { JobActions } from './JobActions'
 import { JobLinks } from './JobLinks'
@@ -16,14 +16,17 @@ export function JobPanes() {
   const { hasSidebar, hasTwoPanes } = useWindowClass()
   const job = useAppStore('bounce', (state) => state.job)
 
+  // After a run, opening the export directory is the next step, so it comes before the file list.
+  const isCompleted = job?.phase === 'completed'
   const results = (
     <>
+      {isCompleted && <JobLinks />}
       {job ? (
         <OutputsSection job={job} maxRowCount={hasSidebar ? 10 : 6} />
       ) : (
         <BounceKindsSection />
       )}
-      <JobLinks />
+      {!isCompleted && <JobLinks />}
     </>
   )
 
@@ -31,7 +34,7 @@ export function JobPanes() {
     <PaneRow>
       <Pane>
         {/* The key scrolls back to the summary when the phase changes. */}
-        <ScreenBody key={job?.phase}>
+        <ScreenBody key={job?.phase} hasFooter>
           <ConnectionNotice />
           {job ? <JobSummary job={job} /> : <NoJobSummary />}
           <NotificationsNotice />
@@ -42,7 +45,7 @@ export function JobPanes() {
       </Pane>
       {hasTwoPanes && (
         <Pane>
-          <ScreenBody isLast>{results}</ScreenBody>
+          <ScreenBody>{results}</ScreenBody>
         </Pane>
       )}
     </PaneRow>

@@ -1,6 +1,7 @@
 import { spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useAppStore } from '../../hooks/useApplication'
 import { useWindowClass } from '../../hooks/useWindowClass'
 import { selectStyles } from '../../theme/styles'
 import { Logo } from '../ui/Logo'
@@ -8,12 +9,13 @@ import { Text } from '../ui/Text'
 
 export function BrandHeader() {
   const { t } = useTranslation()
-  const { isShort } = useWindowClass()
+  const hasManyHosts = useAppStore('hosts', (state) => state.savedHosts.length > 2)
+  const isCompact = useWindowClass().isShort || hasManyHosts
 
   return (
-    <View style={selectStyles(styles, 'header', { compactHeader: isShort })}>
-      <View style={selectStyles(styles, 'wordmark', { compactWordmark: isShort })}>
-        <Logo size={isShort ? 44 : 84} />
+    <View style={selectStyles(styles, 'header', { compactHeader: isCompact })}>
+      <View style={selectStyles(styles, 'wordmark', { compactWordmark: isCompact })}>
+        <Logo size={isCompact ? 44 : 84} />
         <Text role="heading" variant="display">
           Levare
         </Text>

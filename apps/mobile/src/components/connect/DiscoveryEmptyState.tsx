@@ -24,19 +24,19 @@ export function DiscoveryEmptyState() {
       title={t(`connect.discovery.${status}.title`)}
       message={t(`connect.discovery.${status}.message`)}
     >
-      {status === 'denied' && (
+      {status === 'denied' ? (
         <Button
           variant="primary"
           icon={SettingsIcon}
           label={t('common.openSystemSettings')}
           onPress={openSystemSettings}
         />
-      )}
-      {(status === 'listening' || status === 'failed') && (
+      ) : (
         <Button
           variant="primary"
           icon={RefreshCwIcon}
           label={t('connect.searchAgain')}
+          isLoading={status === 'searching'}
           onPress={restartDiscovery}
         />
       )}

@@ -21,7 +21,8 @@ export function PairLabel() {
 const useStyles = createThemedStyles((colors) => ({
   container: {
     minWidth: 68,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: OUTLINE_WIDTH,
     borderRadius: radii.control,
     borderColor: colors.outline,

@@ -1,15 +1,13 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View, type AccessibilityActionEvent } from 'react-native'
+import { Pressable, type AccessibilityActionEvent } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useAppStore } from '../../hooks/useApplication'
 import type { SavedHost } from '../../stores/hostsStore'
-import { SHORT_TRANSITION } from '../../theme/animation'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { StatusBadge } from '../ui/StatusBadge'
 import type { HostSheetName } from './HostSheet'
-import { HOST_NAME_OFFSET, HostSummary } from './HostSummary'
+import { HostSummary } from './HostSummary'
 import { PairLabel } from './PairLabel'
 import { SwipeActions } from './SwipeActions'
 import { useSavedHostStatus } from './useSavedHostStatus'
@@ -27,14 +25,6 @@ export function SavedHostRow({ host, onPress, onOpenSheet }: Props) {
   const toggleFavorite = useAppStore('hosts', (state) => state.toggleFavorite)
   const swipeableRef = useRef<SwipeableMethods>(null)
   const [isSwiped, setIsSwiped] = useState(false)
-  const [actionsWidth, setActionsWidth] = useState(0)
-
-  // Keeps the name in view beside the actions that apply to it.
-  const summaryStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(isSwiped ? actionsWidth - HOST_NAME_OFFSET : 0, SHORT_TRANSITION) },
-    ],
-  }))
 
   function openSheet(sheetName: HostSheetName) {
     swipeableRef.current?.close()
@@ -50,11 +40,9 @@ export function SavedHostRow({ host, onPress, onOpenSheet }: Props) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableWillClose={() => setIsSwiped(false)}
-      renderRightActions={() => (
-        <SwipeActions isRevealed={isSwiped} onSelect={openSheet} onMeasure={setActionsWidth} />
-      )}
+      renderRightActions={() => <SwipeActions isRevealed={isSwiped} onSelect={openSheet} />}
     >
       <Pressable
         role="button"
@@ -72,23 +60,17 @@ export function SavedHostRow({ host, onPress, onOpenSheet }: Props) {
           { name: 'forget', label: t('connect.actions.forget') },
         ]}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={onPress}
+        onPress={isSwiped ? undefined : onPress}
         onLongPress={() => openSheet('options')}
         style={({ pressed }) => selectStyles(styles, 'row', { pressed })}
       >
-        <Animated.View style={summaryStyle}>
-          <HostSummary
-            name={host.name}
-            detail={detail}
-            isFavorite={host.isFavorite}
-            accessory={
-              <View style={selectStyles(styles, 'accessory', { hidden: isSwiped })}>
-                {badge && <StatusBadge {...badge} />}
-                {!host.isPaired && <PairLabel />}
-              </View>
-            }
-          />
-        </Animated.View>
+        <HostSummary
+          name={host.name}
+          detail={detail}
+          isFavorite={host.isFavorite}
+          isSwiped={isSwiped}
+          accessory={host.isPaired ? badge && <StatusBadge {...badge} /> : <PairLabel />}
+        />
       </Pressable>
     </Swipeable>
   )
@@ -97,6 +79,4 @@ export function SavedHostRow({ host, onPress, onOpenSheet }: Props) {
 const useStyles = createThemedStyles((colors) => ({
   row: { overflow: 'hidden', backgroundColor: colors.surface },
   pressed: { backgroundColor: colors.surfaceVariant },
-  accessory: { maxWidth: '100%' },
-  hidden: { opacity: 0 },
 }))

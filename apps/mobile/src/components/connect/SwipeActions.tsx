@@ -9,24 +9,21 @@ import { Text } from '../ui/Text'
 type Props = {
   isRevealed: boolean
   onSelect: (action: 'rename' | 'forget') => void
-  onMeasure: (width: number) => void
 }
+
+export const SWIPE_ACTIONS_WIDTH = 184
 
 const ACTIONS = [
   { name: 'rename', icon: PencilIcon, color: 'onPrimary' },
   { name: 'forget', icon: TrashIcon, color: 'onDanger' },
 ] as const
 
-export function SwipeActions({ isRevealed, onSelect, onMeasure }: Props) {
+export function SwipeActions({ isRevealed, onSelect }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
 
   return (
-    <View
-      aria-hidden={!isRevealed}
-      style={styles.actions}
-      onLayout={({ nativeEvent }) => onMeasure(nativeEvent.layout.width)}
-    >
+    <View aria-hidden={!isRevealed} style={styles.actions}>
       {ACTIONS.map(({ name, icon, color }) => (
         <Pressable
           key={name}
@@ -46,13 +43,12 @@ export function SwipeActions({ isRevealed, onSelect, onMeasure }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  actions: { flexDirection: 'row' },
+  actions: { width: SWIPE_ACTIONS_WIDTH, flexDirection: 'row' },
   action: {
-    minWidth: 80,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
   },
   rename: { backgroundColor: colors.primary },
   forget: { backgroundColor: colors.danger },

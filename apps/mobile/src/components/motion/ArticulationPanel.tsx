@@ -14,7 +14,13 @@ export function ArticulationPanel() {
       <Text variant="sectionLabel" color="textMuted" numberOfLines={1}>
         {articulationSet || t('motion.articulation.label')}
       </Text>
-      <Text variant="heading" color={technique ? 'text' : 'textSubtle'} numberOfLines={1}>
+      <Text
+        variant="heading"
+        color={technique ? 'text' : 'textSubtle'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+      >
         {technique || t('motion.articulation.empty')}
       </Text>
     </BracketFrame>

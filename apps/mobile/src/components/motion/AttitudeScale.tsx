@@ -7,6 +7,7 @@ type Props = { size: number }
 
 export const DISC_RADIUS_PERCENT = 39
 
+const MAX_STROKE_WIDTH = 1.5
 const TICK_RADIUS = 45
 const TICK_COUNT = 36
 const TICK_SPACING = (2 * Math.PI * TICK_RADIUS) / TICK_COUNT
@@ -14,7 +15,7 @@ const TICK_SPACING = (2 * Math.PI * TICK_RADIUS) / TICK_COUNT
 /** The static rim, ticks and center mark of the attitude indicator, in a 100 × 100 view box. */
 export function AttitudeScale({ size }: Props) {
   const colors = useColors()
-  const strokeWidth = (OUTLINE_WIDTH * 100) / size
+  const strokeWidth = Math.min((OUTLINE_WIDTH * 100) / size, MAX_STROKE_WIDTH)
   const tickWidth = strokeWidth / 2
 
   return (

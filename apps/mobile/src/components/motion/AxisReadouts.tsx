@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDecimalFormat } from '../../hooks/useDecimalFormat'
 import { axisAppearances, type Axis } from '../../theme/axes'
-import { Text } from '../ui/Text'
+import { NO_BREAK_SPACE, Text } from '../ui/Text'
 import { useSampledReading } from './useReading'
 
 type Props = { axes: readonly Axis[] }
 
 /** Half of the last displayed digit: anything smaller shows as zero, without a sign. */
 const ZERO_THRESHOLD = 0.005
-const NO_BREAK_SPACE = '\u00a0'
 
 function getSign(value: number): string {
   if (Math.abs(value) < ZERO_THRESHOLD) return NO_BREAK_SPACE

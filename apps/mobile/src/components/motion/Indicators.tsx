@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 import type { MotionReading } from '../../stores/motionStore'
+import { selectStyles } from '../../theme/styles'
 import { AttitudeIndicator } from './AttitudeIndicator'
 import { PositionIndicator } from './PositionIndicator'
 
@@ -15,9 +16,10 @@ const MAX_SIZE = 480
 export function Indicators({ mode, reading }: Props) {
   const [bounds, setBounds] = useState({ width: MIN_SIZE * 2, height: MIN_SIZE })
   const indicatorCount = mode === 'combo' ? 2 : 1
-  const size = Math.max(
-    MIN_SIZE,
-    Math.floor(Math.min(bounds.height, bounds.width / indicatorCount, MAX_SIZE)),
+  const isStacked = bounds.height > bounds.width
+  const longSide = Math.max(bounds.width, bounds.height)
+  const size = Math.floor(
+    Math.min(bounds.width, bounds.height, longSide / indicatorCount, MAX_SIZE),
   )
 
   return (
@@ -26,7 +28,7 @@ export function Indicators({ mode, reading }: Props) {
       style={styles.area}
       onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
     >
-      <View style={styles.row}>
+      <View style={selectStyles(styles, 'group', { stacked: isStacked })}>
         {mode !== 'ar' && <AttitudeIndicator size={size} reading={reading} />}
         {mode !== 'sensor' && <PositionIndicator size={size} reading={reading} />}
       </View>
@@ -37,11 +39,12 @@ export function Indicators({ mode, reading }: Props) {
 const styles = StyleSheet.create({
   area: { flexGrow: 1, minHeight: MIN_SIZE },
   // Out of flow, so that the indicators' size never feeds back into the measured height.
-  row: {
+  group: {
     position: 'absolute',
     inset: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
   },
+  stacked: { flexDirection: 'column' },
 })

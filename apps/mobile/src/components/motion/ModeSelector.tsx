@@ -2,6 +2,8 @@ import { motionModeSchema } from '@levare/shared/protocol'
 import { useTranslation } from 'react-i18next'
 import { useAppStore } from '../../hooks/useApplication'
 import { ConfirmationSheet } from '../ui/ConfirmationSheet'
+import { Rotate3dIcon } from '../ui/icons'
+import { Notice } from '../ui/Notice'
 import { SegmentedControl } from '../ui/SegmentedControl'
 
 export function ModeSelector() {
@@ -10,13 +12,14 @@ export function ModeSelector() {
     useAppStore('motion', (state) => state)
   const isCameraDenied = useAppStore('permissions', (state) => state.camera === 'denied')
 
-  const options = motionModeSchema.options
-    .filter((mode) => mode === 'sensor' || isArSupported)
-    .map((mode) => ({
-      value: mode,
-      label: t(`motion.modes.${mode}`),
-      isLocked: mode !== 'sensor' && isCameraDenied,
-    }))
+  if (!isArSupported)
+    return <Notice tone="info" icon={Rotate3dIcon} message={t('motion.sensorOnly')} />
+
+  const options = motionModeSchema.options.map((mode) => ({
+    value: mode,
+    label: t(`motion.modes.${mode}`),
+    isLocked: mode !== 'sensor' && isCameraDenied,
+  }))
 
   return (
     <>

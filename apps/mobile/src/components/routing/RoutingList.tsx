@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { createRoutingSearch } from '../../services/bounce/routingSearch'
-import { ScreenBody } from '../layout/Screen'
+import { ScreenBody } from '../layout/ScreenBody'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Icon } from '../ui/Icon'
@@ -69,7 +69,7 @@ export function RoutingList({ routing: { entries, totalCount } }: Props) {
           renderRow={(entry) => <RoutingRow entry={entry} query={query} />}
         />
       ) : (
-        <ScreenBody isLast>
+        <ScreenBody>
           <EmptyState
             illustration={<RoutingIllustration />}
             title={t('routing.noMatch.title')}

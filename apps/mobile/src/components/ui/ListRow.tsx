@@ -71,7 +71,9 @@ export function ListRow({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => selectStyles(styles, 'row', { pressed, disabled: isDisabled })}
+      style={({ pressed }) =>
+        selectStyles(styles, 'row', 'pressable', { pressed, disabled: isDisabled })
+      }
       {...accessibilityProps}
     >
       {content}
@@ -81,13 +83,13 @@ export function ListRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    minHeight: MIN_TOUCH_TARGET + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: ROW_INSET,
     paddingVertical: spacing.sm,
   },
+  pressable: { minHeight: MIN_TOUCH_TARGET + spacing.xs },
   pressed: { backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.5 },
   texts: { flex: 1, gap: 2, paddingVertical: 2 },

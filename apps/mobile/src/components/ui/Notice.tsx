@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { Icon } from './Icon'
 import type { LucideIcon } from './icons'
-import { Text } from './Text'
+import { NO_BREAK_SPACE, Text } from './Text'
 
 type Tone = 'info' | 'warning' | 'danger'
 
@@ -51,7 +51,7 @@ export function Notice({ icon, title, message, tone = 'warning', action }: Props
           {action && ' '}
           {action && (
             <Text variant="detail" color={color} style={styles.actionLabel}>
-              {action.label}
+              {action.label.replaceAll(' ', NO_BREAK_SPACE)}
             </Text>
           )}
         </Text>

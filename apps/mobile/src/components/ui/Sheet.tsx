@@ -3,7 +3,7 @@ import { TrueSheet } from '@lodev09/react-native-true-sheet'
 import { useImperativeHandle, useRef, type ReactNode, type Ref, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native'
-import { useColors } from '../../theme/useColors'
+import { useColors, useIsDark } from '../../theme/useColors'
 import { IconButton } from './IconButton'
 import { XIcon } from './icons'
 import { Text } from './Text'
@@ -28,6 +28,8 @@ type Props = {
 export function Sheet({ ref, title, overline, initialFocusRef, onClose, children }: Props) {
   const { t } = useTranslation()
   const colors = useColors()
+  // A dimmed dark screen is almost as dark as `background`, so the sheet is a step lighter there.
+  const backgroundColor = useIsDark() ? colors.surface : colors.background
   const sheetRef = useRef<TrueSheet>(null)
   const scrollViewRef = useRef<ScrollView>(null)
   const isDismissingRef = useRef(false)
@@ -52,7 +54,8 @@ export function Sheet({ ref, title, overline, initialFocusRef, onClose, children
       initialDetentIndex={0}
       presentation="form"
       cornerRadius={radii.sheet}
-      backgroundStyle={{ backgroundColor: colors.background }}
+      backgroundColor={backgroundColor}
+      backgroundStyle={{ backgroundColor }}
       grabberOptions={{ color: colors.divider, adaptive: false, topMargin: spacing.sm }}
       accessibilityOptions={{
         paneTitle: title,

@@ -10,6 +10,8 @@ import { useColors } from '../../theme/useColors'
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorToken; isCentered?: boolean }
 
+export const NO_BREAK_SPACE = '\u00a0'
+
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...textProps }: Props) {
   const colors = useColors()
 

@@ -8,11 +8,11 @@ export const connect: typeof english = {
   addManually: 'Manuell hinzufügen',
   searchAgain: 'Erneut suchen',
   noOtherHosts: 'Keine weiteren Hosts gefunden',
-  searchingOtherHosts: 'Suche nach weiteren Hosts …',
+  searchingOtherHosts: 'Suche nach weiteren Hosts\u00a0…',
   pair: 'Koppeln',
   discovery: {
     searching: {
-      title: 'Suche deinen Rechner …',
+      title: 'Suche läuft\u00a0…',
       message: 'Starte Levare Desktop auf dem Rechner, auf dem deine DAW läuft.',
     },
     listening: {

@@ -3,13 +3,14 @@ import type { motion as english } from '../en/motion'
 export const motion: typeof english = {
   modeLabel: 'Modus',
   modes: { sensor: 'Sensor', ar: 'AR', combo: 'Combo' },
+  sensorOnly: 'Sensor-Modus. Dieses Gerät hat kein AR.',
   start: 'Streaming starten',
   stop: 'Streaming stoppen',
   resume: 'Streaming fortsetzen',
   recenter: 'Zentrieren',
   holdToSend: 'Haltemodus',
   pad: { idle: 'Zum Senden hier halten', held: 'Sendet' },
-  articulation: { label: 'Artikulation', empty: 'Noch keine Artikulation' },
+  articulation: { label: 'Artikulation', empty: 'Noch keine' },
   cc: {
     number: 'CC {{cc}}',
     empty: 'Hier erscheinen die am Rechner zugewiesenen CCs.',

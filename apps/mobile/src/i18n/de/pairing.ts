@@ -2,10 +2,10 @@ import type { pairing as english } from '../en/pairing'
 
 export const pairing: typeof english = {
   overline: 'Koppeln mit',
-  connecting: 'Verbindung wird aufgebaut …',
-  instruction: 'Gib den 6-stelligen Code ein, den dein Rechner anzeigt.',
+  connecting: 'Verbindung wird aufgebaut\u00a0…',
+  instruction: 'Gib den 6-stelligen Code vom Rechner ein.',
   codeLabel: 'Kopplungscode',
-  checking: 'Code wird geprüft …',
+  checking: 'Code wird geprüft\u00a0…',
   wrongCode_one: 'Der Code stimmt nicht. Noch {{count}} Versuch.',
   wrongCode_other: 'Der Code stimmt nicht. Noch {{count}} Versuche.',
   lockReason: 'Zu viele falsche Codes.',
@@ -28,7 +28,7 @@ export const pairing: typeof english = {
     submit: 'Weiter',
     addressErrors: {
       empty: 'Gib die Adresse deines Rechners ein.',
-      malformed: 'Das ist keine Adresse. Sie sieht aus wie 192.168.1.20 oder Studio-Mac.local.',
+      malformed: 'Gib eine vollständige Adresse ein, etwa 192.168.1.20 oder Studio-Mac.local.',
       notLocal: 'Das ist eine öffentliche Adresse. Levare verbindet sich nur im lokalen Netzwerk.',
     },
     portErrors: {

@@ -1,6 +1,7 @@
 export const motion = {
   modeLabel: 'Mode',
   modes: { sensor: 'Sensor', ar: 'AR', combo: 'Combo' },
+  sensorOnly: 'Sensor mode. This device has no AR.',
   start: 'Start streaming',
   stop: 'Stop streaming',
   resume: 'Resume streaming',

@@ -26,7 +26,7 @@ export const pairing = {
     submit: 'Continue',
     addressErrors: {
       empty: 'Enter the address of your desktop.',
-      malformed: 'That isn’t an address. It looks like 192.168.1.20 or Studio-Mac.local.',
+      malformed: 'Enter a complete address, such as 192.168.1.20 or Studio-Mac.local.',
       notLocal: 'That is a public address. Levare only connects within your local network.',
     },
     portErrors: {

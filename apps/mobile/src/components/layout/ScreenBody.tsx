@@ -1,0 +1,56 @@
+import { spacing } from '@levare/shared/theme'
+import { useState, type ReactNode } from 'react'
+import { ScrollView } from 'react-native'
+import { createThemedStyles, selectStyles } from '../../theme/styles'
+
+type Props = {
+  /** Pinned actions follow, so a line marks where overflowing content passes under them. */
+  hasFooter?: boolean
+  isCentered?: boolean
+  isScrollLocked?: boolean
+  children: ReactNode
+}
+
+/** Fills the height below the header, and scrolls when its content needs more. */
+export function ScreenBody({
+  hasFooter = false,
+  isCentered = false,
+  isScrollLocked = false,
+  children,
+}: Props) {
+  const styles = useStyles()
+  const [height, setHeight] = useState(Infinity)
+  const [contentHeight, setContentHeight] = useState(0)
+  const isOverflowing = contentHeight > height
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      scrollEnabled={!isScrollLocked}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+      style={selectStyles(styles, 'body', { divided: hasFooter && isOverflowing })}
+      contentContainerStyle={selectStyles(styles, 'content', {
+        aboveFooter: hasFooter,
+        centered: isCentered,
+      })}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { borderBottomWidth: 1, borderColor: 'transparent' },
+  divided: { borderColor: colors.divider },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  aboveFooter: { paddingBottom: spacing.xs },
+  centered: { justifyContent: 'center' },
+}))
