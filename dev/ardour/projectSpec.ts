@@ -8,7 +8,7 @@ export type PluginSpec = {
   sidechainSource?: string
 }
 
-export type RouteSpec = {
+type RouteSpec = {
   name: string
   /** The names of the routes that the main output is connected to. Defaults to the master. */
   outputs?: string[]

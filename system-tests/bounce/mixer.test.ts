@@ -8,6 +8,7 @@ import {
   createSavedProject,
   editProjectFile,
   exportReferenceMix,
+  saveInArdour,
 } from './testing/bounceFixture'
 
 const HORN = { name: 'Horn', toneHz: 310, isSelected: true }
@@ -100,6 +101,7 @@ it('compensates the latency of plug-ins on a bus and on the master', async () =>
   const mixWithoutLatency = await exportReferenceMix(projectFile)
   insertLookaheadPlugin(projectFile, 'Brass')
   insertLookaheadPlugin(projectFile, 'Master')
+  await saveInArdour(projectFile, 'assert(Session:route_by_name("Brass"):signal_latency() > 0)')
 
   const { readOutput } = await bounceFromPhone(projectFile)
 

@@ -32,11 +32,15 @@ export function editProjectFile(
   writeFileSync(projectFile, text.replace(pattern, replacement))
 }
 
+export async function saveInArdour(projectFile: string, luaEdits = '') {
+  const { dir: directory, name } = path.parse(projectFile)
+  await runArdourTool('lua', [path.join(__dirname, 'saveProject.lua'), directory, name, luaEdits])
+}
+
 /** Generates a project and lets Ardour save it, so that the file is Ardour's own. */
 export async function createSavedProject(spec: ProjectSpec, luaEdits = '') {
   const projectFile = await writeArdourProject(createTemporaryDirectory(), spec)
-  const script = path.join(__dirname, 'saveProject.lua')
-  await runArdourTool('lua', [script, path.dirname(projectFile), spec.name, luaEdits])
+  await saveInArdour(projectFile, luaEdits)
   return projectFile
 }
 

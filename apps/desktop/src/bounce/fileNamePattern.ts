@@ -12,7 +12,7 @@ const TOKEN_PATTERN = /\{[^{}]*\}/g
 const RESERVED_CHARACTERS_PATTERN = /[<>:"/\\|?*\p{Cc}]/gu
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
 
-export type FileNameValues = {
+type FileNameValues = {
   project: string
   stem: string
   /** The round, from 1. */

@@ -77,6 +77,8 @@ export const germanBounceText: typeof englishBounceText = {
       'Die Bounce-Einstellungen wurden nach dem Preflight geändert. Starte den Preflight erneut.',
     projectChanged: 'Das Projekt wurde nach dem Preflight geändert. Starte den Preflight erneut.',
     outputExists: '{{fileName}} wurde nach dem Preflight angelegt. Starte den Preflight erneut.',
+    diskFull:
+      'Für {{fileName}} ist kein Platz mehr. Gib Speicherplatz frei und starte den Preflight erneut.',
     exportFailed:
       'Ardour konnte {{fileName}} nicht exportieren. Prüfe, ob sich das Projekt in Ardour abspielen lässt.',
     exportStalled:

@@ -66,6 +66,8 @@ export const englishBounceText = {
     settingsChanged: 'The bounce settings changed after the preflight. Run the preflight again.',
     projectChanged: 'The project changed after the preflight. Run the preflight again.',
     outputExists: '{{fileName}} appeared after the preflight. Run the preflight again.',
+    diskFull:
+      'There is no room left for {{fileName}}. Free some disk space, then run the preflight again.',
     exportFailed: 'Ardour could not export {{fileName}}. Check that the project plays in Ardour.',
     exportStalled:
       'Ardour made no progress on {{fileName}} for {{seconds}} seconds and was stopped.',

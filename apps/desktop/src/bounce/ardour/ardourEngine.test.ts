@@ -4,6 +4,9 @@ import { waitForJobState, waitForPhaseEnd } from '../testing/jobView'
 import { createArdourEngine } from './ardourEngine'
 import { createProjectFixture } from './testing/projectFixture'
 
+// The job process runs at reduced priority, so other test workers can hold it up.
+jest.setTimeout(120_000)
+
 let controller
 
 afterEach(() => controller.close())

@@ -5,17 +5,17 @@ import { BounceError, type JobContext } from '../bounceEngine'
 import type { BounceSettings } from '../bounceSettings'
 import { assertOutputsAbsent, publishOutput } from '../output/exportDirectory'
 import { checkOutputLevels, type OutputLevel } from '../output/outputLevels'
-import { measureWavFile } from '../output/wavFile'
-import { runExporter, type ExporterResult } from './exporter'
+import { runExporter } from './exporter'
 import { writeExportPreset } from './exportPreset'
 import { computeFingerprint } from './fingerprint'
 import type { Command } from './installation'
 import { planRounds } from './rounds'
 import { copyWritableFiles, createScratchDirectory } from './scratchProject'
-import { estimateFileBytes, loadSession, type Session } from './session/session'
+import { estimateFileBytes, loadSession } from './session/session'
 import { readSessionFile } from './session/sessionFile'
 import { renderSnapshot } from './snapshot'
 import { getRenderedRoutes } from './stemPath'
+import { verifyOutput } from './verifyOutput'
 
 const SNAPSHOT_FILE_NAME = 'Levare bounce.ardour'
 
@@ -58,7 +58,7 @@ export async function exportFiles(plan: RunPlan, context: JobContext): Promise<v
         signal: context.signal,
         onProgress: (writtenBytes) => reportRoundProgress(Math.min(writtenBytes / fileBytes, 1)),
       })
-      const { peak } = await verifyOutput({ session, result, outputFile, fileName })
+      const { peak } = await verifyOutput({ session, result, outputFile, fileName, fileBytes })
       assertAudioUnchanged()
       await publishOutput(outputFile, exportDirectory, fileName)
 
@@ -111,31 +111,4 @@ async function runInTemporaryDirectories(
   } finally {
     await removeDirectory(stagingDirectory)
   }
-}
-
-type RoundOutput = {
-  session: Session
-  result: ExporterResult
-  outputFile: string
-  fileName: string
-}
-
-/** The exit code alone does not prove that the file is complete. */
-async function verifyOutput({ session, result, outputFile, fileName }: RoundOutput) {
-  if (result.status === 'stalled') {
-    const params = { fileName, seconds: result.timeoutMs / 1_000 }
-    throw new BounceError({ code: 'exportStalled', params })
-  }
-  const measurement = await measureWavFile(outputFile).catch(() => undefined)
-  const isComplete = measurement && measurement.frameCount >= getMinFrameCount(session)
-  if (result.status === 'failed' || !isComplete) {
-    throw new BounceError({ code: 'exportFailed', params: { fileName } })
-  }
-  return measurement
-}
-
-function getMinFrameCount({ range, sampleRate }: Session): number {
-  if (!range || range.isEstimated) return 1
-  // Ardour rounds each marker to a whole frame.
-  return Math.floor(range.durationSeconds * sampleRate) - 1
 }

@@ -48,9 +48,8 @@ function findElementsOutsideStem({ routes, graph }: Session, stem: Stem): XmlEle
 
 /** Audio is read in place, as an external file without the flags that allow writing or deleting. */
 function renderSource(source: MediaSource): string {
-  const location =
-    source.type === 'audio'
-      ? { origin: source.path ?? '', flags: '' }
-      : { name: getMidiCopyName(source) }
-  return renderEmptyElement('Source', Object.assign({}, source.element.attributes, location))
+  const { attributes } = source.element
+  return source.type === 'audio'
+    ? renderEmptyElement('Source', { ...attributes, origin: source.path ?? '', flags: '' })
+    : renderEmptyElement('Source', { ...attributes, name: getMidiCopyName(source) })
 }

@@ -4,7 +4,7 @@ import type { Session } from './session/session'
 import { collectReachable, type Edge, type SignalGraph } from './session/signalGraph'
 
 /** The part of the mixer that renders one stem. */
-export type StemPath = {
+type StemPath = {
   /** The stem's tracks, and the routes between them and the master. */
   signalRoutes: Set<Route>
   /** Routes that are not heard, but drive a sidechain on the way. */
