@@ -22,8 +22,7 @@ export function traceStem(graph: SignalGraph, stem: Stem): StemPath {
   // The master's plug-ins are bypassed, so they need no key.
   const sidechainEdges = [...signalRoutes]
     .filter(({ kind }) => kind !== 'master')
-    .flatMap(graph.getIncomingEdges)
-    .filter(({ kind }) => kind === 'sidechain')
+    .flatMap((route) => graph.getIncomingEdges(route).filter(({ kind }) => kind === 'sidechain'))
   const getKeySources = (edges: Edge[]) =>
     edges.map(({ source }) => source).filter((source) => !signalRoutes.has(source))
   const keyRoutes = collectReachable(getKeySources(sidechainEdges), (route) =>
