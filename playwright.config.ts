@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test'
-import which from 'which'
+import { findChromium } from './dev/preview/findChromium'
 
 export default defineConfig({
   fullyParallel: true,
@@ -9,7 +9,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'app', testDir: 'e2e/app', testMatch: '*.spec.ts' },

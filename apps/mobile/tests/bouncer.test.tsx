@@ -104,7 +104,7 @@ describe('during a real run', () => {
   })
 
   it('marks the Bouncer tab', () => {
-    expect(screen.getByRole('tab', { name: 'Bouncer, job running' })).toBeOnTheScreen()
+    expect(getButton('Bouncer, job running')).toBeOnTheScreen()
   })
 
   it('estimates the remaining time', () => {

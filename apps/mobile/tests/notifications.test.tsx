@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { advanceRounds, launchAfterPreflight, launchApp, startRealRun } from './testing/appFixture'
-import { findText, openTab, pressButton, pressControl } from './testing/userActions'
+import { findText, getButton, openTab, pressButton, pressControl } from './testing/userActions'
 
 /** Returns a function that lists the notifications shown from now on. */
 function recordNotifications({ notifications }) {
@@ -60,7 +60,7 @@ describe('with the link cut in round 2 and restored in round 4', () => {
 it('opens Bouncer when a notification launches the app', async () => {
   await launchApp(({ notifications }) => notifications.pressNotification())
 
-  expect(screen.getByRole('tab', { name: 'Bouncer' })).toBeSelected()
+  expect(getButton('Bouncer')).toBeSelected()
 })
 
 it('leaves the routing map for the job when a notification is pressed', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { launchApp, launchPairedApp } from './testing/appFixture'
 import { advanceTime } from './testing/clock'
-import { enterText, findText, openTab, pressButton } from './testing/userActions'
+import { enterText, findText, getButton, openTab, pressButton } from './testing/userActions'
 
 async function enterFiveWrongCodes() {
   await pressButton(/Studio Mac/)
@@ -22,7 +22,7 @@ async function submitAddress(address: string) {
 it('check 2: shows Connected on Motion after the correct code', async () => {
   await launchPairedApp()
 
-  expect(screen.getByRole('tab', { name: 'Motion' })).toBeSelected()
+  expect(getButton('Motion')).toBeSelected()
   expect(screen.getByText('Connected')).toBeOnTheScreen()
 })
 

@@ -3,11 +3,15 @@ import { createApplication } from '@levare/mobile/src/application/createApplicat
 import { createWebSocket } from '@levare/mobile/src/device/adapters/createWebSocket'
 import { DEFAULT_PORT } from '@levare/shared/protocol'
 import { createRoot } from 'react-dom/client'
+import { enableScreens } from 'react-native-screens'
 import { createFakeHostService } from '../../fakehost/fakeHostService'
 import { createFakeDeviceServices } from '../../fakes/createFakeDeviceServices'
 import '../fonts.css'
 import './phone.css'
 import { SimulatedSafeArea } from './SimulatedSafeArea'
+
+// Detaches inactive screens, which is the default on a phone.
+enableScreens()
 
 const parameters = new URLSearchParams(location.search)
 

@@ -1,7 +1,7 @@
 import { isRunningPhase } from '@levare/shared/protocol'
 import { MIN_TOUCH_TARGET, OUTLINE_WIDTH, radii, spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import { Icon } from '../components/ui/Icon'
 import { AudioLinesIcon, Rotate3dIcon, SettingsIcon, WifiIcon } from '../components/ui/icons'
 import { Text } from '../components/ui/Text'
@@ -15,6 +15,9 @@ type Props = {
   isInSidebar: boolean
   onPress: () => void
 }
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 const TAB_ICONS = {
   Connect: WifiIcon,
@@ -42,7 +45,7 @@ export function TabButton({ tabName, isSelected, isInSidebar, onPress }: Props) 
 
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={activity ? t(`common.tabActivities.${activity}`, { label }) : label}
       accessibilityShowsLargeContentViewer

@@ -16,7 +16,7 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export const pressButton = (name: string | RegExp) => pressControl('button', name)
 
-export const openTab = (name: string) => pressControl('tab', new RegExp(name))
+export const openTab = (name: string) => pressButton(new RegExp(`^${name}(,|$)`))
 
 export async function enterText(label: string, text: string) {
   const input = await waitUntil(() => screen.getByLabelText(label))

@@ -46,7 +46,12 @@ export function SavedHostRow({ host, onPress, onOpenSheet }: Props) {
     >
       <Pressable
         role="button"
-        aria-label={[host.name, host.isFavorite && t('connect.host.favorite'), badge?.label, detail]
+        aria-label={[
+          host.name,
+          detail,
+          host.isPaired ? badge?.label : t('connect.pair'),
+          host.isFavorite && t('connect.host.favorite'),
+        ]
           .filter(Boolean)
           .join(', ')}
         accessibilityActions={[

@@ -2,7 +2,7 @@ import { OUTLINE_WIDTH, radii, spacing } from '@levare/shared/theme'
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { Icon } from '../ui/Icon'
@@ -13,7 +13,8 @@ type Props = { children: ReactNode }
 
 /**
  * Sends while a finger is down on it. It never yields the touch responder, so it stays held when
- * the finger slides off and no other control can be pressed meanwhile.
+ * the finger slides off and no other control can be pressed meanwhile. With a screen reader,
+ * a double tap toggles it.
  */
 export function HoldPad({ children }: Props) {
   const { t } = useTranslation()
@@ -33,12 +34,6 @@ export function HoldPad({ children }: Props) {
 
   return (
     <View
-      accessible
-      role="button"
-      aria-label={label}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => setHeld(!isHeld)}
-      onAccessibilityTap={() => setHeld(!isHeld)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grantResponder}
@@ -46,7 +41,15 @@ export function HoldPad({ children }: Props) {
       onResponderTerminate={() => setHeld(false)}
       style={selectStyles(styles, 'pad', { padHeld: isHeld })}
     >
-      <View style={selectStyles(styles, 'label', { labelHeld: isHeld })}>
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={Platform.select({ android: [{ name: 'activate' }] })}
+        onAccessibilityAction={() => setHeld(!isHeld)}
+        onAccessibilityTap={() => setHeld(!isHeld)}
+        style={selectStyles(styles, 'label', { labelHeld: isHeld })}
+      >
         <Icon icon={isHeld ? AudioLinesIcon : PointerIcon} color={labelColor} size={18} />
         <Text variant="control" color={labelColor} style={styles.labelText}>
           {label}
@@ -66,7 +69,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderStyle: 'dashed',
     borderRadius: radii.list,
     borderColor: colors.primary,
-    pointerEvents: 'box-only',
   },
   padHeld: { borderStyle: 'solid', backgroundColor: colors.surface },
   label: {
@@ -78,5 +80,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   labelHeld: { backgroundColor: colors.primary },
   labelText: { flexShrink: 1 },
-  content: { flexGrow: 1, padding: spacing.sm - OUTLINE_WIDTH },
+  content: { flexGrow: 1, pointerEvents: 'none', padding: spacing.sm - OUTLINE_WIDTH },
 }))

@@ -69,7 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '33%',
+    // Below a third, because Yoga includes the outline in the percentage.
+    minWidth: '32%',
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
