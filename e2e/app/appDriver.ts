@@ -3,6 +3,8 @@ import type { FakeHost } from '@levare/dev/fakehost/startFakeHost'
 import type { PreviewHandle } from '@levare/dev/preview/phone/previewHandle'
 import { expect, type Page } from '@playwright/test'
 
+const PAIRING_ANIMATION_MS = 1_500
+
 export type AppDriver = ReturnType<typeof createAppDriver>
 
 /** Operates the preview through its English UI, and the fakes behind it. */
@@ -32,6 +34,8 @@ export function createAppDriver(page: Page, host: FakeHost) {
   async function pairHost() {
     await openPairing()
     await enterCode(FAKE_PAIRING_CODE)
+    await expect.poll(() => host.getPairedPhones()).toMatchObject([{ isConnected: true }])
+    await page.clock.fastForward(PAIRING_ANIMATION_MS)
     await expect(getButton('Start streaming')).toBeEnabled()
   }
 

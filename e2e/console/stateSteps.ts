@@ -54,6 +54,6 @@ export async function startPreflight(context: Context, scenario, expectedText = 
 
 export async function startRun(context: Context, scenario, expectedText: string) {
   await startPreflight(context, scenario)
-  await clickButton(context, context.text.bouncer.startRun)
+  await clickButton(context, context.text.job.actions.run)
   await context.page.getByText(expectedText).waitFor()
 }

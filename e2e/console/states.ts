@@ -110,16 +110,16 @@ export const consoleStates: Record<string, (context: Context) => Promise<unknown
   'preflight failed': (context) => startPreflight(context, 'failingPreflight', 'Strings.wav'),
   async 'preflight passed'(context) {
     await startPreflight(context, 'cleanPass')
-    await clickButton(context, context.text.bouncer.routingMap)
-    await context.page.getByLabel(context.text.bouncer.search).fill('violins')
+    await clickButton(context, context.text.job.routing.title)
+    await context.page.getByLabel(context.text.job.routing.search).fill('violins')
   },
   'real run': (context) => startRun(context, 'stalledRound', '65%'),
   async 'cancel confirmation'(context) {
     await consoleStates['real run'](context)
     await clickButton(context, context.text.actions.cancel)
   },
-  'run error': (context) => startRun(context, 'runError', context.text.bouncer.phases.error),
-  completed: (context) => startRun(context, 'longNames', context.text.bouncer.phases.completed),
+  'run error': (context) => startRun(context, 'runError', context.text.job.summary.error),
+  completed: (context) => startRun(context, 'longNames', context.text.job.summary.completed),
   settings: (context) => openPage(context, 'settings'),
   async 'MIDI port errors'(context) {
     const { services, midiDriver } = await openPage(context, 'settings')

@@ -13,7 +13,7 @@ import { enterText, findText, getButton, openTab, pressButton } from './testing/
 it('check 9: lists the failure first and keeps "Start real run" disabled', async () => {
   await launchAfterPreflight('failingPreflight')
 
-  const [firstRow] = screen.getAllByLabelText(/^(Failed|Warning|Passed), /)
+  const [firstRow] = screen.getAllByLabelText(/^(Failed|Warning|OK), /)
   expect(firstRow).toHaveAccessibleName(/^Failed, .*3M2_Chase_Brass\.wav/)
   expect(getButton('Start real run')).toBeDisabled()
 })

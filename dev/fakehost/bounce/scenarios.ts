@@ -2,19 +2,7 @@ import type { ValidationResult } from '@levare/desktop/src/bounce/bounceEngine'
 import type { ValidationId } from '@levare/shared/bounce-text'
 import { filmCue, longNamesCue, orchestralTemplate, type ScriptedProject } from './scriptedProjects'
 
-export const BOUNCE_SCENARIO_NAMES = [
-  'default',
-  'cleanPass',
-  'failingPreflight',
-  'selection',
-  'runError',
-  'stalledRound',
-  'stalledPreflight',
-  'largeTemplate',
-  'longNames',
-] as const
-
-export type BounceScenarioName = (typeof BOUNCE_SCENARIO_NAMES)[number]
+export type BounceScenarioName = keyof typeof bounceScenarios
 
 export type BounceScenario = {
   project: ScriptedProject
@@ -43,7 +31,7 @@ const nameCollisionFailure: ValidationResult = {
 
 const defaultScenario: BounceScenario = { project: filmCue, findings: [mutedTrackWarning] }
 
-export const bounceScenarios: Record<BounceScenarioName, BounceScenario> = {
+export const bounceScenarios = {
   default: defaultScenario,
   cleanPass: { project: filmCue, findings: [] },
   failingPreflight: { project: filmCue, findings: [mutedTrackWarning, nameCollisionFailure] },
@@ -57,4 +45,4 @@ export const bounceScenarios: Record<BounceScenarioName, BounceScenario> = {
   stalledPreflight: { ...defaultScenario, stalledValidationId: 'plugins' },
   largeTemplate: { project: orchestralTemplate, findings: [] },
   longNames: { ...defaultScenario, project: longNamesCue },
-}
+} satisfies Record<string, BounceScenario>

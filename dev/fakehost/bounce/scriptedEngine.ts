@@ -78,7 +78,7 @@ export function createScriptedEngine(options: Options = {}): ScriptedEngine {
 
   return {
     async runPreflight(kind, context) {
-      const scenario = bounceScenarios[scenarioName]
+      const scenario: BounceScenario = bounceScenarios[scenarioName]
       const results = getValidationResults(scenario, kind)
       context.reportProject({
         projectName: scenario.project.name,

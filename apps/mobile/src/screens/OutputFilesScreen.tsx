@@ -20,7 +20,7 @@ export function OutputFilesScreen() {
 
   return (
     <Screen>
-      <StackHeader title={t('bouncer.outputs.title')} />
+      <StackHeader title={t('job.outputs.title')} />
       {job && outputs && (
         <VirtualList
           items={outputs}

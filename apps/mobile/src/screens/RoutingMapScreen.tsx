@@ -16,7 +16,7 @@ export function RoutingMapScreen() {
 
   return (
     <Screen>
-      <StackHeader title={t('routing.title')} />
+      <StackHeader title={t('job.routing.title')} />
       {routing?.entries.length ? (
         <RoutingList routing={routing} />
       ) : (

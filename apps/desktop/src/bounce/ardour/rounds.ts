@@ -5,7 +5,7 @@ import { collectReachable, type Edge, type SignalGraph } from './session/signalG
 
 const DIRECT_STEM_NAME = 'Direct'
 const FULL_MIX_NAME = 'Full Mix'
-const NO_DESTINATION = '—'
+const NO_DESTINATION = ''
 
 export type Stem = {
   kind: 'stem'

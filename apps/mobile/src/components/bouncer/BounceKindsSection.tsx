@@ -18,8 +18,8 @@ export function BounceKindsSection() {
           <ListRow
             key={kind}
             leading={<Icon icon={KIND_ICONS[kind]} color="textMuted" />}
-            title={t(`bouncer.kinds.${kind}`)}
-            detail={t(`bouncer.kindDescriptions.${kind}`)}
+            title={t(`job.kinds.${kind}`)}
+            detail={t(`job.kindDescriptions.${kind}`)}
           />
         ))}
       </List>

@@ -21,7 +21,7 @@ function StartActions() {
         {bounceKindSchema.options.map((kind) => (
           <Button
             key={kind}
-            label={t(`bouncer.actions.${kind}`)}
+            label={t(`job.actions.${kind}`)}
             isDisabled={!bounce.isCurrent}
             isLoading={bounce.pendingRequest === kind}
             onPress={() => bounce.startPreflight(kind)}
@@ -32,7 +32,7 @@ function StartActions() {
       <Button
         variant="primary"
         icon={PlayIcon}
-        label={t('bouncer.actions.run')}
+        label={t('job.actions.run')}
         isDisabled={!canStartRun(bounce)}
         isLoading={bounce.pendingRequest === 'run'}
         onPress={bounce.startRun}
@@ -66,7 +66,7 @@ export function JobActions() {
           <Button
             variant="dangerOutline"
             icon={XIcon}
-            label={t('bouncer.actions.cancel')}
+            label={t('job.actions.cancel')}
             isDisabled={!isCurrent}
             isLoading={pendingRequest === 'cancel'}
             onPress={job?.phase === 'runRunning' ? () => setIsConfirmingCancel(true) : cancelJob}
@@ -77,7 +77,7 @@ export function JobActions() {
       </ScreenFooter>
       {isConfirmingCancel && (
         <ConfirmationSheet
-          text={t('bouncer.cancelRun', { returnObjects: true })}
+          text={t('job.cancelRun', { returnObjects: true })}
           isObsolete={job?.phase !== 'runRunning'}
           onAnswer={answerConfirmation}
         />

@@ -25,10 +25,10 @@ export function JobLinks() {
     <List>
       <LinkRow
         icon={RouteIcon}
-        title={t('routing.title')}
+        title={t('job.routing.title')}
         value={
           routing
-            ? t('routing.trackCount', { count: routing.totalCount ?? routing.entries.length })
+            ? t('job.routing.trackCount', { count: routing.totalCount ?? routing.entries.length })
             : undefined
         }
         onPress={() => navigation.navigate('RoutingMap')}

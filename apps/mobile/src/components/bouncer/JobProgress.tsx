@@ -1,3 +1,4 @@
+import { formatRemainingTime, formatTime } from '@levare/shared/job'
 import type { BounceJob } from '@levare/shared/protocol'
 import { spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
@@ -5,23 +6,19 @@ import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
 import { useCurrentTime } from '../../hooks/useCurrentTime'
 import { Text } from '../ui/Text'
-import { formatTime } from './formatTime'
 import { RoundBar } from './RoundBar'
 
 type Props = { job: BounceJob }
 
 const REFRESH_INTERVAL_MS = 5_000
-const MINUTE_MS = 60_000
 
 function RemainingTime({ finishAtMs }: { finishAtMs: number }) {
   const { t } = useTranslation()
-  const minutes = (finishAtMs - useCurrentTime(REFRESH_INTERVAL_MS)) / MINUTE_MS
+  const remainingMs = finishAtMs - useCurrentTime(REFRESH_INTERVAL_MS)
 
   return (
     <Text variant="detail" color="textMuted">
-      {minutes < 1
-        ? t('bouncer.progress.underOneMinute')
-        : t('bouncer.progress.minutesLeft', { minutes: Math.round(minutes) })}
+      {formatRemainingTime(t, remainingMs)}
     </Text>
   )
 }
@@ -37,7 +34,7 @@ export function JobProgress({ job }: Props) {
       <View style={styles.times}>
         {job.startedAt !== undefined && (
           <Text variant="detail" color="textMuted">
-            {t('bouncer.progress.started', { time: formatTime(job.startedAt, i18n.language) })}
+            {t('job.progress.started', { time: formatTime(job.startedAt, i18n.language) })}
           </Text>
         )}
         {isCurrent && finishAtMs !== null && <RemainingTime finishAtMs={finishAtMs} />}

@@ -1,5 +1,6 @@
+import { getJobDetail, getJobHeadline, getJobStage, phaseColors } from '@levare/shared/job'
 import { isRunningPhase, type BounceJob } from '@levare/shared/protocol'
-import { spacing, type ColorToken } from '@levare/shared/theme'
+import { spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
@@ -7,20 +8,9 @@ import { BracketFrame } from '../ui/BracketFrame'
 import { StatusBadge } from '../ui/StatusBadge'
 import { Text } from '../ui/Text'
 import { JobProgress } from './JobProgress'
-import { getJobDetail, getJobHeadline, getJobStage } from './jobText'
 import { ProjectLine } from './ProjectLine'
 
 type Props = { job: BounceJob }
-
-const FRAME_COLORS: Record<BounceJob['phase'], ColorToken> = {
-  preflightRunning: 'primary',
-  preflightPassed: 'success',
-  preflightFailed: 'danger',
-  runRunning: 'primary',
-  completed: 'success',
-  cancelled: 'textSubtle',
-  error: 'danger',
-}
 
 export function JobSummary({ job }: Props) {
   const { t, i18n } = useTranslation()
@@ -29,10 +19,10 @@ export function JobSummary({ job }: Props) {
   const detail = getJobDetail(i18n, job, validations, routing?.outputs.length ?? job.roundCount)
 
   return (
-    <BracketFrame color={isCurrent ? FRAME_COLORS[job.phase] : 'textSubtle'} style={styles.frame}>
+    <BracketFrame color={isCurrent ? phaseColors[job.phase] : 'textSubtle'} style={styles.frame}>
       {!isCurrent && (
         <View style={styles.outOfDate}>
-          <StatusBadge label={t('bouncer.summary.outOfDate')} color="warning" />
+          <StatusBadge label={t('job.summary.outOfDate')} color="warning" />
         </View>
       )}
       <Text variant="sectionLabel" color="textMuted">

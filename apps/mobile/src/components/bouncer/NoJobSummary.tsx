@@ -20,13 +20,13 @@ export function NoJobSummary() {
   return (
     <BracketFrame color={FRAME_COLORS[reason]} style={styles.frame}>
       <Text variant="sectionLabel" color="textMuted">
-        {t('bouncer.stages.none')}
+        {t('job.stages.none')}
       </Text>
       <Text role="heading" variant="heading">
-        {t(`bouncer.summary.${reason}`)}
+        {t(`job.summary.${reason}`)}
       </Text>
       <Text variant="detail" color="textMuted">
-        {t(`bouncer.summary.${reason}Detail`)}
+        {t(`job.summary.${reason}Detail`)}
       </Text>
     </BracketFrame>
   )

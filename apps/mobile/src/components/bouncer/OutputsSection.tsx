@@ -22,7 +22,7 @@ export function OutputsSection({ job, maxRowCount }: Props) {
   const firstIndex = Math.max(0, Math.min(currentIndex - 1, outputs.length - maxRowCount))
 
   return (
-    <Section title={t('bouncer.outputs.title')}>
+    <Section title={t('job.outputs.title')}>
       <List>
         {outputs.slice(firstIndex, firstIndex + maxRowCount).map((output, index) => (
           <OutputRow key={firstIndex + index} job={job} output={output} />
@@ -30,7 +30,7 @@ export function OutputsSection({ job, maxRowCount }: Props) {
         {outputs.length > maxRowCount && (
           <LinkRow
             icon={FileMusicIcon}
-            title={t('bouncer.outputs.showAll', { fileCount: outputs.length })}
+            title={t('job.outputs.showAll', { fileCount: outputs.length })}
             onPress={() => navigation.navigate('OutputFiles')}
           />
         )}

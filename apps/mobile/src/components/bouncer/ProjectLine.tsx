@@ -1,9 +1,9 @@
+import { formatTime } from '@levare/shared/job'
 import { spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { createThemedStyles } from '../../theme/styles'
 import { Text } from '../ui/Text'
-import { formatTime } from './formatTime'
 
 type Props = { name: string; savedAt?: string }
 
@@ -18,7 +18,7 @@ export function ProjectLine({ name, savedAt }: Props) {
       </Text>
       {savedAt !== undefined && (
         <Text variant="detail" color="textMuted">
-          {t('bouncer.projectSaved', { time: formatTime(savedAt, i18n.language) })}
+          {t('job.projectSaved', { time: formatTime(savedAt, i18n.language) })}
         </Text>
       )}
     </View>

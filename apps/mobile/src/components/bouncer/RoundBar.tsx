@@ -1,3 +1,4 @@
+import { getSegmentFills } from '@levare/shared/job'
 import type { BounceJob } from '@levare/shared/protocol'
 import { spacing, type ColorToken } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +7,6 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { SHORT_TRANSITION } from '../../theme/animation'
 import { createThemedStyles } from '../../theme/styles'
 import { useColors } from '../../theme/useColors'
-import { getSegmentFills } from './roundProgress'
 
 type Props = { job: BounceJob; color: ColorToken }
 
@@ -32,7 +32,7 @@ export function RoundBar({ job, color }: Props) {
     <View
       accessible
       role="progressbar"
-      aria-label={t('bouncer.progress.label')}
+      aria-label={t('job.progress.label')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(job.percent)}

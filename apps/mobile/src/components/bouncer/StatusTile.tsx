@@ -1,3 +1,4 @@
+import type { OutputStatus } from '@levare/shared/job'
 import type { ValidationStatus } from '@levare/shared/protocol'
 import { radii, type ColorToken } from '@levare/shared/theme'
 import { StyleSheet, View } from 'react-native'
@@ -7,19 +8,21 @@ import {
   AudioLinesIcon,
   CheckIcon,
   EllipsisIcon,
+  MinusIcon,
   TriangleAlertIcon,
   XIcon,
   type LucideIcon,
 } from '../ui/icons'
 
-type Props = { status: ValidationStatus | 'active' }
+type Props = { status: ValidationStatus | OutputStatus }
 
 const APPEARANCES: Record<
   Props['status'],
   { icon: LucideIcon; fill: ColorToken; color: ColorToken }
 > = {
   pending: { icon: EllipsisIcon, fill: 'surfaceVariant', color: 'textSubtle' },
-  active: { icon: AudioLinesIcon, fill: 'primary', color: 'onPrimary' },
+  skipped: { icon: MinusIcon, fill: 'surfaceVariant', color: 'textSubtle' },
+  running: { icon: AudioLinesIcon, fill: 'primary', color: 'onPrimary' },
   pass: { icon: CheckIcon, fill: 'success', color: 'onPrimary' },
   warn: { icon: TriangleAlertIcon, fill: 'warning', color: 'onWarning' },
   fail: { icon: XIcon, fill: 'danger', color: 'onDanger' },

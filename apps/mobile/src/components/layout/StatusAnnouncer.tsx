@@ -1,7 +1,7 @@
+import { getJobHeadline } from '@levare/shared/job'
 import { useTranslation } from 'react-i18next'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useAppStore } from '../../hooks/useApplication'
-import { getJobHeadline } from '../bouncer/jobText'
 import { getConnectionBadge } from '../connection/connectionBadge'
 
 /** Speaks connection and job changes on every tab. Live values are never announced. */

@@ -1,4 +1,4 @@
-import { OUTLINE_WIDTH, radii, spacing } from '@levare/shared/theme'
+import { MIN_TOUCH_TARGET, OUTLINE_WIDTH, radii, spacing } from '@levare/shared/theme'
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -76,7 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: 6,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.sm,
   },
   labelHeld: { backgroundColor: colors.primary },
   labelText: { flexShrink: 1 },

@@ -1,5 +1,5 @@
+import { splitByMatches } from '@levare/shared/job'
 import type { ColorToken, TextVariant } from '@levare/shared/theme'
-import { splitByMatches } from '../../services/bounce/routingSearch'
 import { createThemedStyles } from '../../theme/styles'
 import { Text } from '../ui/Text'
 

@@ -1,10 +1,10 @@
+import { createRoutingSearch } from '@levare/shared/job'
 import type { BounceRouting } from '@levare/shared/protocol'
 import { spacing } from '@levare/shared/theme'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { createRoutingSearch } from '../../services/bounce/routingSearch'
 import { ScreenBody } from '../layout/ScreenBody'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
@@ -31,9 +31,9 @@ export function RoutingList({ routing: { entries, totalCount } }: Props) {
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <View style={styles.header}>
         <TextField
-          label={t('routing.search')}
+          label={t('job.routing.search')}
           isLabelHidden
-          placeholder={t('routing.search')}
+          placeholder={t('job.routing.search')}
           value={searchText}
           autoCapitalize="none"
           returnKeyType="search"
@@ -59,8 +59,8 @@ export function RoutingList({ routing: { entries, totalCount } }: Props) {
         )}
         <Text aria-live="polite" variant="sectionLabel" color="textMuted">
           {query === ''
-            ? t('routing.trackCount', { count: entries.length })
-            : t('routing.matchCount', { matchCount: matches.length, count: entries.length })}
+            ? t('job.routing.trackCount', { count: entries.length })
+            : t('job.routing.matchCount', { matchCount: matches.length, count: entries.length })}
         </Text>
       </View>
       {matches.length > 0 ? (

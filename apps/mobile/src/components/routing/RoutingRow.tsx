@@ -14,8 +14,8 @@ type Props = { entry: RoutingEntry; query: string }
 export function RoutingRow({ entry, query }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const destination = entry.destination || t('routing.notRouted')
-  const outputName = entry.outputName || t('routing.notExported')
+  const destination = entry.destination || t('job.routing.notRouted')
+  const outputName = entry.outputName || t('job.routing.notExported')
 
   return (
     <View

@@ -21,6 +21,7 @@ export { default as FolderOpenIcon } from 'lucide-react-native/icons/folder-open
 export { default as LayersIcon } from 'lucide-react-native/icons/layers'
 export { default as ListChecksIcon } from 'lucide-react-native/icons/list-checks'
 export { default as LockIcon } from 'lucide-react-native/icons/lock'
+export { default as MinusIcon } from 'lucide-react-native/icons/minus'
 export { default as MonitorIcon } from 'lucide-react-native/icons/monitor'
 export { default as PauseIcon } from 'lucide-react-native/icons/pause'
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil'

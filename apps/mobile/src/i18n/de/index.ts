@@ -1,4 +1,5 @@
 import { germanBounceText } from '@levare/shared/bounce-text'
+import { germanJobText } from '@levare/shared/job'
 import { bouncer } from './bouncer'
 import { common } from './common'
 import { connect } from './connect'
@@ -11,6 +12,7 @@ import { settings } from './settings'
 
 export const german = {
   bounceText: germanBounceText,
+  job: germanJobText,
   bouncer,
   common,
   connect,

@@ -1,11 +1,9 @@
 import type { notifications as english } from '../en/notifications'
 
 export const notifications: typeof english = {
-  kind: { mainPresets: 'Main Presets', selection: 'Auswahl' },
   stage: { preflight: 'Preflight', run: 'Export' },
   started: { preflight: 'Preflight gestartet', run: 'Export gestartet' },
   running: { preflight: 'Preflight läuft', run: 'Export läuft' },
-  roundInProgress: 'Durchgang {{round}} von {{roundCount}}',
   roundCompleted: 'Durchgang {{round}} von {{roundCount}} fertig',
   roundsCompleted: 'Durchgänge {{firstRound}}–{{lastRound}} von {{roundCount}} fertig',
   outcome: {

@@ -1,4 +1,5 @@
 import { englishBounceText } from '@levare/shared/bounce-text'
+import { englishJobText } from '@levare/shared/job'
 import { bouncer } from './bouncer'
 import { common } from './common'
 import { connect } from './connect'
@@ -11,6 +12,7 @@ import { settings } from './settings'
 
 export const english = {
   bounceText: englishBounceText,
+  job: englishJobText,
   bouncer,
   common,
   connect,

@@ -1,9 +1,7 @@
 export const notifications = {
-  kind: { mainPresets: 'Main Presets', selection: 'Selection' },
   stage: { preflight: 'Preflight', run: 'Real run' },
   started: { preflight: 'Preflight started', run: 'Real run started' },
   running: { preflight: 'Preflight in progress', run: 'Real run in progress' },
-  roundInProgress: 'Round {{round}} of {{roundCount}}',
   roundCompleted: 'Round {{round}} of {{roundCount}} finished',
   roundsCompleted: 'Rounds {{firstRound}}–{{lastRound}} of {{roundCount}} finished',
   outcome: {

@@ -1,3 +1,4 @@
+import { createFinishEstimator } from '@levare/shared/job'
 import {
   isRunningPhase,
   type BounceJob,
@@ -9,7 +10,6 @@ import {
 import { EventEmitter } from 'eventemitter3'
 import type { HostConnection } from '../connection/hostConnection'
 import { createServiceState } from '../serviceState'
-import { createFinishEstimator } from './finishEstimator'
 import { createMilestoneDetector, type Milestone } from './milestones'
 
 export type JobTrackerState = {

@@ -1,4 +1,5 @@
 import { translateBounceMessage } from '@levare/shared/bounce-text'
+import { formatTime } from '@levare/shared/job'
 import type { BounceJob } from '@levare/shared/protocol'
 import type { i18n as I18n } from 'i18next'
 import type { BackgroundTaskProgress } from '../../device/background'
@@ -7,7 +8,7 @@ import type { JobOutcome, Milestone } from './milestones'
 export type NotificationText = { title: string; body: string }
 
 function describeJob(i18n: I18n, { kind, projectName }: BounceJob): string {
-  return [i18n.t(`notifications.kind.${kind}`), projectName].filter(Boolean).join(' · ')
+  return [i18n.t(`job.kinds.${kind}`), projectName].filter(Boolean).join(' · ')
 }
 
 function describeOutcome(i18n: I18n, job: BounceJob, outcome: JobOutcome): NotificationText {
@@ -42,7 +43,7 @@ export function describeProgress(i18n: I18n, job: BounceJob): BackgroundTaskProg
     title: i18n.t(`notifications.running.${phase === 'runRunning' ? 'run' : 'preflight'}`),
     body:
       roundIndex > 0
-        ? i18n.t('notifications.roundInProgress', { round: roundIndex, roundCount })
+        ? i18n.t('job.summary.round', { roundIndex, roundCount })
         : describeJob(i18n, job),
     percent: Math.round(job.percent),
   }
@@ -59,9 +60,8 @@ export function describeEstimate(i18n: I18n, finishAtMs: number | null): Notific
   const title = i18n.t('notifications.estimate.title')
   if (finishAtMs === null) return { title, body: i18n.t('notifications.estimate.bodyWithoutTime') }
 
-  const timeFormat = new Intl.DateTimeFormat(i18n.language, { hour: 'numeric', minute: '2-digit' })
   return {
     title,
-    body: i18n.t('notifications.estimate.body', { time: timeFormat.format(finishAtMs) }),
+    body: i18n.t('notifications.estimate.body', { time: formatTime(finishAtMs, i18n.language) }),
   }
 }

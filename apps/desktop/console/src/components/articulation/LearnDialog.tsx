@@ -32,7 +32,7 @@ export function LearnDialog({ techniqueName, onLearn, onClose }: Props) {
     <Dialog title={t('articulation.learnTitle', { name: techniqueName })} onClose={onClose}>
       <p className="text-textMuted">{t('articulation.learnInstruction')}</p>
       {isInputOpen ? (
-        <BracketFrame tone="primary">
+        <BracketFrame color="primary">
           <p role="status" className="type-bodyEmphasis flex items-center justify-center gap-3">
             <LoaderCircle className="text-primary motion-safe:animate-spin" />
             {isListening && t('articulation.listening')}

@@ -1,3 +1,4 @@
+import { bounceKindSchema } from '@levare/shared/protocol'
 import { FolderSearch } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { usePreferences } from '../../stores/consoleStore'
@@ -13,11 +14,15 @@ export function IdleSummary({ onChooseProject }: Props) {
 
   if (projectFile) {
     return (
-      <BracketFrame tone="neutral" className="min-h-40 content-center">
-        <p className="type-sectionLabel mb-1 text-textMuted">{t('bouncer.noJob')}</p>
-        <h2 className="type-heading">{t('bouncer.idleTitle')}</h2>
-        <p className="type-detail mt-1 text-textMuted">{t('bouncer.idleDescription')}</p>
-        <p className="type-detail mt-2 text-textSubtle">{t('bouncer.kindDescriptions')}</p>
+      <BracketFrame className="min-h-40 content-center">
+        <p className="type-sectionLabel mb-1 text-textMuted">{t('job.stages.none')}</p>
+        <h2 className="type-heading">{t('job.summary.idle')}</h2>
+        <p className="type-detail mt-1 text-textMuted">{t('job.summary.idleDetail')}</p>
+        {bounceKindSchema.options.map((kind) => (
+          <p key={kind} className="type-detail mt-1 text-textSubtle">
+            {t(`job.kinds.${kind}`)}: {t(`job.kindDescriptions.${kind}`)}
+          </p>
+        ))}
       </BracketFrame>
     )
   }

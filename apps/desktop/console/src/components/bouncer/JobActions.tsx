@@ -23,10 +23,10 @@ function CancelAction({ job }: { job: BounceJob }) {
       </Button>
       {isConfirming && (
         <ConfirmDialog
-          title={t('bouncer.cancelTitle')}
-          message={t('bouncer.cancelMessage')}
-          confirmLabel={t('bouncer.cancelRun')}
-          dismissLabel={t('bouncer.keepRunning')}
+          title={t('job.cancelRun.title')}
+          message={t('job.cancelRun.message')}
+          confirmLabel={t('job.cancelRun.confirm')}
+          dismissLabel={t('job.cancelRun.decline')}
           onConfirm={cancelJob}
           onClose={() => setIsConfirming(false)}
         />
@@ -51,7 +51,7 @@ export function JobActions({ job }: Props) {
           isLoading={job?.phase === 'preflightRunning' && job.kind === kind}
           onClick={() => trackRequest(hostApi.startPreflight.mutate(kind))}
         >
-          {t('bouncer.preflight')} {t(`bouncer.kinds.${kind}`)}
+          {t(`job.actions.${kind}`)}
         </Button>
       ))}
       {isRunning ? (
@@ -64,7 +64,7 @@ export function JobActions({ job }: Props) {
           disabled={job?.phase !== 'preflightPassed'}
           onClick={() => job && trackRequest(hostApi.startRun.mutate(job.id))}
         >
-          {t('bouncer.startRun')}
+          {t('job.actions.run')}
         </Button>
       )}
     </div>

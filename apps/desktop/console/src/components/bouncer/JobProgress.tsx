@@ -1,34 +1,26 @@
+import { createFinishEstimator, formatRemainingTime, formatTime } from '@levare/shared/job'
 import type { BounceJob } from '@levare/shared/protocol'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCurrentTime } from '../../hooks/useCurrentTime'
 import { RoundBar } from './RoundBar'
 
-/** Below this progress the exporter's start-up time dominates the estimate. */
-const MIN_ESTIMATE_PERCENT = 5
-
 type Props = { job: BounceJob }
 
-export function JobProgress({ job: { phase, percent, roundCount, startedAt } }: Props) {
-  const { t } = useTranslation()
+export function JobProgress({ job }: Props) {
+  const { t, i18n } = useTranslation()
   const nowMs = useCurrentTime()
-  const startDate = new Date(startedAt ?? nowMs)
-  const isRun = phase === 'runRunning'
-  const remainingMs = ((nowMs - startDate.getTime()) * (100 - percent)) / percent
+  const [estimateFinish] = useState(createFinishEstimator)
+  const finishAtMs = estimateFinish(job, nowMs)
 
   return (
     <div className="mt-3 flex flex-col gap-3">
-      <RoundBar
-        label={t('bouncer.progress')}
-        percent={percent}
-        roundCount={isRun ? roundCount : 1}
-      />
+      <RoundBar job={job} />
       <p className="type-detail flex flex-wrap justify-between gap-x-4 text-textMuted">
-        <span>{t('bouncer.startedAt', { date: startDate })}</span>
-        {isRun && percent >= MIN_ESTIMATE_PERCENT && (
-          <span>
-            {t('bouncer.remaining', { minutes: Math.max(1, Math.round(remainingMs / 60_000)) })}
-          </span>
-        )}
+        <span>
+          {t('job.progress.started', { time: formatTime(job.startedAt ?? nowMs, i18n.language) })}
+        </span>
+        {finishAtMs !== null && <span>{formatRemainingTime(t, finishAtMs - nowMs)}</span>}
       </p>
     </div>
   )

@@ -1,14 +1,8 @@
+import { getOutputStatus } from '@levare/shared/job'
 import type { BounceJob, OutputPreview } from '@levare/shared/protocol'
 import { useTranslation } from 'react-i18next'
 import { Section } from '../ui/Section'
-import { StatusTile, type TileStatus } from './StatusTile'
-
-function getRoundStatus({ phase, roundIndex }: BounceJob, round: number): TileStatus {
-  if (phase === 'completed' || round < roundIndex) return 'pass'
-  if (phase === 'runRunning' && round === roundIndex) return 'running'
-  if (phase === 'error' && round === roundIndex) return 'fail'
-  return phase === 'error' || phase === 'cancelled' ? 'skipped' : 'pending'
-}
+import { StatusTile } from './StatusTile'
 
 type Props = { job: BounceJob; outputs: OutputPreview[] }
 
@@ -17,15 +11,15 @@ export function OutputList({ job, outputs }: Props) {
   if (outputs.length === 0) return null
 
   return (
-    <Section title={t('bouncer.outputs')}>
+    <Section title={t('job.outputs.title')}>
       <ul className="panel">
         {outputs.map(({ fileName, round }) => (
           <li key={round} className="panel-row">
-            <StatusTile status={getRoundStatus(job, round)} />
+            <StatusTile status={getOutputStatus(job, round)} />
             <div className="flex flex-1 justify-between gap-x-3 @max-md:flex-col @md:items-center">
               <span className="type-mono wrap-anywhere">{fileName}</span>
               <span className="type-detail shrink-0 text-textMuted">
-                {t('bouncer.round', { round })}
+                {t('job.outputs.round', { round })}
               </span>
             </div>
           </li>

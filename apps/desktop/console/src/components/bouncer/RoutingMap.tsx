@@ -1,6 +1,7 @@
+import { createRoutingSearch } from '@levare/shared/job'
 import type { BounceRouting } from '@levare/shared/protocol'
 import { ArrowRight, CornerDownRight, Route } from 'lucide-react'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextField } from '../ui/TextField'
 import { Disclosure } from './Disclosure'
@@ -12,27 +13,25 @@ type Props = { routing: BounceRouting }
 export function RoutingMap({ routing: { entries, totalCount = entries.length } }: Props) {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
+  const searchEntries = useMemo(() => createRoutingSearch(entries), [entries])
   if (entries.length === 0) return null
 
-  const searchText = query.trim().toLowerCase()
-  const rows = entries
-    .filter((entry) => Object.values(entry).some((name) => name.toLowerCase().includes(searchText)))
-    .slice(0, MAX_ROW_COUNT)
+  const rows = searchEntries(query).slice(0, MAX_ROW_COUNT)
 
   return (
     <Disclosure
       icon={<Route className="w-6.5 text-primary" size={22} />}
-      title={t('bouncer.routingMap')}
-      summary={t('bouncer.trackCount', { count: totalCount })}
+      title={t('job.routing.title')}
+      summary={t('job.routing.trackCount', { count: totalCount })}
     >
       <div className="flex flex-col gap-2 p-4">
         <TextField
-          label={t('bouncer.search')}
+          label={t('job.routing.search')}
           value={query}
           onChange={(event) => setQuery(event.target.value)}
         />
         <p role="status" className="type-detail text-textMuted">
-          {t('bouncer.shownCount', { shownCount: rows.length, totalCount })}
+          {t('job.routing.matchCount', { matchCount: rows.length, count: totalCount })}
         </p>
       </div>
       {rows.map(({ source, destination, outputName }, index) => (
@@ -41,12 +40,12 @@ export function RoutingMap({ routing: { entries, totalCount = entries.length } }
             {source}
             <ArrowRight size={16} className="text-textMuted" />
             <span className="type-detail rounded-badge bg-surfaceVariant px-2">
-              {destination || t('bouncer.notRouted')}
+              {destination || t('job.routing.notRouted')}
             </span>
           </p>
           <p className="type-mono mt-1 flex gap-2 text-textMuted">
             <CornerDownRight size={16} className="text-primary" />
-            {outputName || t('bouncer.notExported')}
+            {outputName || t('job.routing.notExported')}
           </p>
         </div>
       ))}

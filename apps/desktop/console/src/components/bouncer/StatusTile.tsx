@@ -2,9 +2,7 @@ import clsx from 'clsx'
 import { AudioLines, Check, Ellipsis, Minus, TriangleAlert, X } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 
-export type TileStatus = keyof typeof TILES
-
-type Props = { status: TileStatus }
+type Props = { status: keyof typeof TILES }
 
 export function StatusTile({ status }: Props) {
   const { t } = useTranslation()
@@ -12,7 +10,7 @@ export function StatusTile({ status }: Props) {
   return (
     <span
       role="img"
-      aria-label={t(`bouncer.statuses.${status}`)}
+      aria-label={t(`job.statuses.${status}`)}
       className={clsx('grid size-6.5 shrink-0 place-items-center rounded-badge', className)}
     >
       <Icon size={16} strokeWidth={2.5} />

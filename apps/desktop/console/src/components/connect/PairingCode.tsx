@@ -6,7 +6,7 @@ import { hostApi, trackRequest, useHostState } from '../../stores/consoleStore'
 import { BracketFrame } from '../ui/BracketFrame'
 import { Button } from '../ui/Button'
 
-const STATUS_TONES = {
+const STATUS_COLORS = {
   ready: 'warning',
   requested: 'primary',
   locked: 'danger',
@@ -28,7 +28,7 @@ export function PairingCode() {
   const digits = [...pairing.code]
 
   return (
-    <BracketFrame tone={STATUS_TONES[status]} className="flex flex-col gap-4 @lg:p-8">
+    <BracketFrame color={STATUS_COLORS[status]} className="flex flex-col gap-4 @lg:p-8">
       <div aria-live="polite">
         <p className="type-sectionLabel mb-1 text-textMuted">{t('connect.code')}</p>
         <h2 className="type-heading">

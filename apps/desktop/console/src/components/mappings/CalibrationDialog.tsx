@@ -30,7 +30,7 @@ export function CalibrationDialog({ mapping, onChange, onClose }: Props) {
   return (
     <Dialog title={t('calibration.title', { name: mapping.label })} onClose={onClose}>
       <p className="text-textMuted">{t('calibration.instruction')}</p>
-      <BracketFrame tone="primary">
+      <BracketFrame color="primary">
         <dl className="grid grid-cols-3 text-center">
           {readings.map(({ label, reading }) => (
             <div key={label}>

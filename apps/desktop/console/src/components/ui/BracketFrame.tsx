@@ -1,15 +1,18 @@
+import type { ColorToken } from '@levare/shared/theme'
 import clsx from 'clsx'
 import type { ReactNode } from 'react'
 
-export type BracketTone = keyof typeof TONE_CLASSES
+type Props = { color?: ColorToken; className?: string; children: ReactNode }
 
-type Props = { tone?: BracketTone; className?: string; children: ReactNode }
-
-export function BracketFrame({ tone = 'warning', className, children }: Props) {
+export function BracketFrame({ color = 'warning', className, children }: Props) {
   return (
     <div className={clsx('relative min-w-0 p-5 wrap-anywhere', className)}>
       {CORNER_CLASSES.map((corner) => (
-        <span key={corner} className={clsx('absolute size-6', corner, TONE_CLASSES[tone])} />
+        <span
+          key={corner}
+          className={clsx('absolute size-6', corner)}
+          style={{ borderColor: `var(--color-${color})` }}
+        />
       ))}
       {children}
     </div>
@@ -22,11 +25,3 @@ const CORNER_CLASSES = [
   'bottom-0 left-0 border-b border-l',
   'right-0 bottom-0 border-r border-b',
 ]
-
-const TONE_CLASSES = {
-  neutral: 'border-outline',
-  primary: 'border-primary',
-  success: 'border-success',
-  warning: 'border-warning',
-  danger: 'border-danger',
-}

@@ -1,4 +1,5 @@
 import { germanBounceText } from '@levare/shared/bounce-text'
+import { germanJobText } from '@levare/shared/job'
 import * as articulation from './articulation'
 import * as bouncer from './bouncer'
 import * as common from './common'
@@ -14,4 +15,5 @@ export const german = {
   ...mappings,
   ...settings,
   bounceText: germanBounceText,
+  job: germanJobText,
 }

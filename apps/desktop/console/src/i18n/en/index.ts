@@ -1,4 +1,5 @@
 import { englishBounceText } from '@levare/shared/bounce-text'
+import { englishJobText } from '@levare/shared/job'
 import * as articulation from './articulation'
 import * as bouncer from './bouncer'
 import * as common from './common'
@@ -14,4 +15,5 @@ export const english = {
   ...mappings,
   ...settings,
   bounceText: englishBounceText,
+  job: englishJobText,
 }

@@ -1,4 +1,4 @@
-import type { RoutingEntry } from '@levare/shared/protocol'
+import type { RoutingEntry } from '../protocol'
 
 type TextSegment = { text: string; isMatch: boolean }
 

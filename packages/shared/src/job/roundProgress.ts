@@ -1,4 +1,4 @@
-import type { BounceJob } from '@levare/shared/protocol'
+import type { BounceJob } from '../protocol'
 
 const MAX_SEGMENT_COUNT = 12
 
@@ -13,10 +13,11 @@ export function getSegmentFills({ roundIndex, roundCount, percent }: BounceJob):
   })
 }
 
-export function getOutputStatus({ phase, roundIndex }: BounceJob, round: number) {
-  if (phase === 'completed') return 'pass'
-  if (phase.startsWith('preflight') || round > roundIndex) return 'pending'
-  if (round < roundIndex) return 'pass'
-  if (phase === 'runRunning') return 'active'
-  return phase === 'error' ? 'fail' : 'pending'
+export type OutputStatus = 'pending' | 'running' | 'pass' | 'fail' | 'skipped'
+
+export function getOutputStatus({ phase, roundIndex }: BounceJob, round: number): OutputStatus {
+  if (phase.startsWith('preflight')) return 'pending'
+  if (phase === 'completed' || round < roundIndex) return 'pass'
+  if (phase === 'runRunning') return round === roundIndex ? 'running' : 'pending'
+  return phase === 'error' && round === roundIndex ? 'fail' : 'skipped'
 }

@@ -1,4 +1,4 @@
-import { isRunningPhase, type BounceJob } from '@levare/shared/protocol'
+import { isRunningPhase, type BounceJob } from '../protocol'
 
 const MIN_OBSERVED_PERCENT = 3
 const MIN_OBSERVED_DURATION_MS = 1_000
