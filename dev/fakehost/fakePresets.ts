@@ -1,9 +1,7 @@
 import { createMapping, type Axis, type Preset } from '@levare/desktop/src/mapping/mapping'
 
 /** The number of CCs that Sensor mode drives. */
-export const CC_COUNTS = [0, 3, 16] as const
-
-export type CcCount = (typeof CC_COUNTS)[number]
+export type CcCount = 0 | 3 | 16
 
 type MappingRow = [axis: Axis, controller: number, label: string]
 

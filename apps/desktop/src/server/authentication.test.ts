@@ -138,7 +138,7 @@ describe('a paired phone', () => {
     expect(await olderPhone.closed).toEqual(closeReasons.replaced)
   })
 
-  it('authenticates 200 times in a row without closing a connection itself', async () => {
+  it('reconnects 200 times in a row, abandoning each connection', async () => {
     const { connectPairedPhone, connectPhone } = await startServerFixture()
     const { token } = await connectPairedPhone()
     const replies = []

@@ -1,5 +1,4 @@
 import { encodeMessage, type HostMessage, type PerformanceInfo } from '@levare/shared/protocol'
-import type { WebSocket } from 'ws'
 import { createStore } from 'zustand/vanilla'
 import { createControlArbiter } from '../mapping/controlArbiter'
 import { createMotionMapper } from '../mapping/motionMapper'
@@ -10,7 +9,7 @@ import type { HostServer, HostServerOptions, PairedPhone } from './HostServer'
 import { createPerformancePublisher } from './performancePublisher'
 import { createPhoneSession, type PhoneSession } from './phoneSession'
 import { createSessionPool } from './sessionPool'
-import { createSocketListener } from './socketListener'
+import { createSocketListener, type UpgradedSocket } from './socketListener'
 
 /** The host's side of the protocol. The caller owns and closes the dependencies in `options`. */
 export function createHostServer(options: HostServerOptions): HostServer {
@@ -70,7 +69,7 @@ export function createHostServer(options: HostServerOptions): HostServer {
     if (session.getDeviceId()) publishPairedPhones()
   }
 
-  function acceptSocket(socket: WebSocket) {
+  function acceptSocket(socket: UpgradedSocket) {
     const session = createPhoneSession(socket, {
       ...options,
       pairingService,

@@ -31,11 +31,7 @@ export function createFrameReceiver({ applyFrame, sendPong, onFrame }: Options) 
     for (; pendingPongCount > 0; pendingPongCount--) sendPong()
   }
 
-  function receiveFrame(frame: MotionFrame) {
-    pendingPongCount++
-    immediate ??= setImmediate(finishTurn)
-    if (frame.seq <= lastSeq) return
-
+  function acceptFrame(frame: MotionFrame) {
     lastSeq = frame.seq
     onFrame?.(frame)
     if (isControlFrame(frame)) {
@@ -44,6 +40,14 @@ export function createFrameReceiver({ applyFrame, sendPong, onFrame }: Options) 
     } else {
       pendingFrame = frame
     }
+  }
+
+  /** With `hasArrivedAlone`, no newer frame is waiting, so `frame` is applied without delay. */
+  function receiveFrame(frame: MotionFrame, hasArrivedAlone: boolean) {
+    if (frame.seq > lastSeq) acceptFrame(frame)
+    if (hasArrivedAlone) applyPendingFrame()
+    pendingPongCount++
+    immediate ??= setImmediate(finishTurn)
   }
 
   return {

@@ -5,7 +5,6 @@ import {
   type PhoneMessage,
   type PhonePayload,
 } from '@levare/shared/protocol'
-import type { WebSocket } from 'ws'
 import type { MotionStream } from '../mapping/controlArbiter'
 import type { DeviceRegistry } from '../pairing/deviceRegistry'
 import type { PairedDevice } from '../pairing/pairedDevice'
@@ -15,6 +14,7 @@ import type { CloseReason } from './closeReasons'
 import { createFrameReceiver } from './frameReceiver'
 import type { HostServerOptions } from './HostServer'
 import { createPhoneConnection } from './phoneConnection'
+import type { UpgradedSocket } from './socketListener'
 
 export type PhoneSession = {
   /** On the clock of `performance.now()`. */
@@ -38,7 +38,7 @@ type Options = Pick<
 }
 
 /** The protocol state of one connection. */
-export function createPhoneSession(socket: WebSocket, options: Options): PhoneSession {
+export function createPhoneSession(socket: UpgradedSocket, options: Options): PhoneSession {
   const { hostId, hostName, pairingService } = options
   const connection = createPhoneConnection(socket, {
     onMessage: handleMessage,
@@ -86,8 +86,8 @@ export function createPhoneSession(socket: WebSocket, options: Options): PhoneSe
     if (reply.ok && reply.token) options.onPaired()
   }
 
-  function handleMotion(frame: MotionFrame) {
-    if (deviceId) frameReceiver.receiveFrame(frame)
+  function handleMotion(frame: MotionFrame, hasArrivedAlone: boolean) {
+    if (deviceId) frameReceiver.receiveFrame(frame, hasArrivedAlone)
   }
 
   function handleBounceRequest(request: BounceRequest) {
@@ -101,10 +101,10 @@ export function createPhoneSession(socket: WebSocket, options: Options): PhoneSe
     )
   }
 
-  function handleMessage(message: PhoneMessage) {
+  function handleMessage(message: PhoneMessage, hasArrivedAlone: boolean) {
     switch (message.type) {
       case 'motion':
-        return handleMotion(message.payload)
+        return handleMotion(message.payload, hasArrivedAlone)
       case 'ping':
         return sendMessage(message)
       case 'hello':

@@ -1,6 +1,6 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
+import type { AddressInfo, Socket } from 'node:net'
 import { limits } from '@levare/shared/protocol'
 import { WebSocketServer, type WebSocket } from 'ws'
 import { isOriginAllowed } from './origin'
@@ -15,7 +15,9 @@ const WEB_SOCKET_OPTIONS = {
   maxPendingAutoPongs: 4 * limits.maxMessageBurst,
 }
 
-type Options = { allowedOrigins: string[]; onSocket: (socket: WebSocket) => void }
+export type UpgradedSocket = { webSocket: WebSocket; tcpSocket: Socket }
+
+type Options = { allowedOrigins: string[]; onSocket: (socket: UpgradedSocket) => void }
 
 export function createSocketListener({ allowedOrigins, onSocket }: Options) {
   const webSocketServer = new WebSocketServer(WEB_SOCKET_OPTIONS)
@@ -26,7 +28,9 @@ export function createSocketListener({ allowedOrigins, onSocket }: Options) {
 
   httpServer.on('upgrade', (request, socket, head) => {
     if (isOriginAllowed(request.headers, allowedOrigins)) {
-      webSocketServer.handleUpgrade(request, socket, head, onSocket)
+      webSocketServer.handleUpgrade(request, socket, head, (webSocket) =>
+        onSocket({ webSocket, tcpSocket: request.socket }),
+      )
     } else {
       socket.on('error', () => socket.destroy())
       socket.end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n', () => socket.destroy())
