@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla'
 import type { Services } from '../services/createServices'
-import type { DiscoveredHost, HostBrowserState } from '../services/hosts/hostBrowser'
+import type { HostBrowserState } from '../services/hosts/hostBrowser'
 import type { SavedHost } from '../services/storage/hostsDocument'
 import { createMirrorStore } from './mirrorStore'
 
-export type { DiscoveredHost, SavedHost }
+export type { SavedHost }
 
 export type HostsState = HostBrowserState & {
   /** The favorite first, then in the order of pairing. */
@@ -32,8 +32,8 @@ export function createHostsStore(services: Services): StoreApi<HostsState> {
       restartDiscovery: hostBrowser.startDiscovery,
       renameHost: hostRegistry.renameHost,
       toggleFavorite: hostRegistry.toggleFavorite,
-      forgetHost: (hostId: string) => hostCoordinator.forgetHosts([hostId]),
-      forgetAllHosts: () => hostCoordinator.forgetHosts(hosts.getValue().map(({ id }) => id)),
+      forgetHost: hostCoordinator.forgetHost,
+      forgetAllHosts: hostCoordinator.forgetAllHosts,
     },
   })
 }

@@ -48,15 +48,20 @@ export function createHostCoordinator({ hostRegistry, hostBrowser, connection }:
     if (host && connection.state.getState().status === 'idle') connection.connectToHost(host.id)
   }
 
-  function forgetHosts(hostIds: string[]) {
-    const { hostId } = connection.state.getState()
-    if (hostId !== null && hostIds.includes(hostId)) connection.disconnect()
-    hostBrowser.hideHosts(hostIds)
-    hostRegistry.removeHosts(hostIds)
+  function forgetHost(hostId: string) {
+    if (hostId === connection.state.getState().hostId) connection.disconnect()
+    hostBrowser.hideHosts([hostId])
+    hostRegistry.removeHost(hostId)
+  }
+
+  function forgetAllHosts() {
+    connection.disconnect()
+    hostBrowser.hideHosts(hostRegistry.listHosts().map(({ id }) => id))
+    hostRegistry.removeAllHosts()
   }
 
   hostBrowser.events.on('resolved', followDiscoveredHost)
   connection.state.subscribe(({ status }) => status, recordConnectionStatus)
 
-  return { connectToPreferredHost, forgetHosts }
+  return { connectToPreferredHost, forgetHost, forgetAllHosts }
 }

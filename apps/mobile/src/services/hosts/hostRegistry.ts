@@ -11,7 +11,7 @@ export type HostDescription = HostEndpoint & { id: string; name: string }
 type Dependencies = { hosts: HostsDocument; tokenStorage: TokenStorage }
 type TokenResult = { ok: true; token: string | null } | { ok: false }
 
-/** The saved hosts and their tokens. The keychain holds a token for each paired host and no other. */
+/** The saved hosts and their tokens. A token is removed once its host is unpaired or forgotten. */
 export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
   const state = createServiceState<{ problem: StorageProblem }>({ problem: null })
   // A token must not be removed as unused between its write and the write of its host.
@@ -61,7 +61,8 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
       if (!hosts.state.getState().isLoaded) return
       try {
         for (const hostId of await tokenStorage.listHostIds()) {
-          if (!findHost(hostId)?.isPaired) await tokenStorage.removeToken(hostId)
+          const isInUse = findHost(hostId)?.isPaired ?? hosts.hasUnreadableEntry(hostId)
+          if (!isInUse) await tokenStorage.removeToken(hostId)
         }
         state.setState({ problem: null })
       } catch {
@@ -86,8 +87,13 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
     removeUnusedTokens()
   }
 
-  function removeHosts(hostIds: string[]) {
-    hosts.updateValue((savedHosts) => savedHosts.filter((host) => !hostIds.includes(host.id)))
+  function removeHost(hostId: string) {
+    hosts.updateValue((savedHosts) => savedHosts.filter((host) => host.id !== hostId))
+    removeUnusedTokens()
+  }
+
+  function removeAllHosts() {
+    hosts.clearEntries()
     removeUnusedTokens()
   }
 
@@ -96,6 +102,7 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
 
   return {
     state,
+    listHosts: hosts.getValue,
     findHost,
     findPreferredHost,
     readToken,
@@ -104,7 +111,8 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
     renameHost,
     toggleFavorite,
     unpairHost,
-    removeHosts,
+    removeHost,
+    removeAllHosts,
     retryStorage: removeUnusedTokens,
   }
 }

@@ -1,4 +1,9 @@
-import { createFixture, createLaunchedFixture, flushPromises } from '../testing/applicationFixture'
+import {
+  createFixture,
+  createLaunchedFixture,
+  flushPromises,
+  LAPTOP,
+} from '../testing/applicationFixture'
 
 // Written by release 1.0. Every later release must open these texts, so never edit them.
 const VERSION_1_DOCUMENTS = {
@@ -67,13 +72,58 @@ it('keeps the other preferences when one is unreadable', async () => {
   expect(getState('preferences').preferences).toMatchObject({ sendRateHz: 100, smoothing: 0.5 })
 })
 
-it('keeps the other hosts when one is unreadable', async () => {
+describe('an unreadable host', () => {
   const [validHost] = JSON.parse(VERSION_1_DOCUMENTS.hosts).data
-  const data = [null, { ...validHost, id: 'damaged', address: 'not an address' }, validHost]
+  const damagedHost = { ...validHost, id: LAPTOP.id, isPaired: true, address: 'not an address' }
 
-  const { getState } = await launchWithDocuments({ hosts: JSON.stringify({ version: 1, data }) })
+  async function launchWithDamagedHost() {
+    const fixture = createFixture()
+    const { keyValueStorage, tokenStorage } = fixture.device
+    const data = [null, damagedHost, validHost]
+    await keyValueStorage.setItem('hosts', JSON.stringify({ version: 1, data }))
+    await tokenStorage.setToken(damagedHost.id, 'token')
+    await fixture.launch()
+    return { ...fixture, getStoredHosts: () => JSON.parse(keyValueStorage.getEntries().hosts).data }
+  }
 
-  expect(getState('hosts').savedHosts).toEqual([validHost])
+  it('does not hide the other hosts', async () => {
+    const { getState } = await launchWithDamagedHost()
+
+    expect(getState('hosts').savedHosts).toEqual([validHost])
+  })
+
+  it('stays stored when another host is saved', async () => {
+    const { getState, getStoredHosts } = await launchWithDamagedHost()
+
+    getState('hosts').renameHost(validHost.id, 'Stage')
+    await flushPromises()
+
+    expect(getStoredHosts()).toEqual([{ ...validHost, name: 'Stage' }, null, damagedHost])
+  })
+
+  it('keeps its token', async () => {
+    const { device } = await launchWithDamagedHost()
+
+    expect(device.tokenStorage.getEntries()).toEqual({ [damagedHost.id]: 'token' })
+  })
+
+  it('is replaced by pairing with it again', async () => {
+    const { network, pairWithHost, getStoredHosts } = await launchWithDamagedHost()
+
+    await pairWithHost(network.addHost(LAPTOP))
+
+    expect(getStoredHosts()).toMatchObject([validHost, LAPTOP, null])
+  })
+
+  it('is removed with its token by "Forget all hosts"', async () => {
+    const { device, getState, getStoredHosts } = await launchWithDamagedHost()
+
+    getState('hosts').forgetAllHosts()
+    await flushPromises()
+
+    expect(getStoredHosts()).toEqual([])
+    expect(device.tokenStorage.getEntries()).toEqual({})
+  })
 })
 
 describe.each([
