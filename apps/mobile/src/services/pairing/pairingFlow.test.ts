@@ -147,6 +147,17 @@ it('follows a paired host to a typed address without a code', async () => {
   expect(getState('connection').status).toBe('connected')
 })
 
+it('asks for a code when a saved host has revoked its token meanwhile', async () => {
+  const { host, getState } = await createConnectedFixture()
+  host.closeSockets()
+  host.token = 'replacement'
+
+  getState('pairing').startPairing(host)
+  await flushPromises()
+
+  expect(getState('pairing').step).toEqual({ name: 'codeEntry' })
+})
+
 it('keeps only the current connection when pairing with another host is closed', async () => {
   const { network, submitCode, getState } = await createConnectedFixture()
   await submitCode(network.addHost(LAPTOP), '000000')

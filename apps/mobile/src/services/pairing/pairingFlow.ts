@@ -146,5 +146,14 @@ export function createPairingFlow(dependencies: Dependencies) {
     closeSession({ name: 'idle' })
   }
 
+  // `handleIdentity` skips the code for a saved host, whose token may have been revoked since.
+  connection.state.subscribe(
+    ({ lastError }) => lastError,
+    (lastError) => {
+      const isPaired = state.getState().step.name === 'paired'
+      if (lastError === 'tokenRefused' && isPaired && attempt) startPairing(attempt.target)
+    },
+  )
+
   return { state, startPairing, submitCode, retryPairing, closePairing }
 }
