@@ -1,5 +1,6 @@
 import { createNodeSocket } from '@levare/dev/fakes/createNodeSocket'
 import { act, screen } from '@testing-library/react-native'
+import { ScrollView } from 'react-native'
 import {
   advanceRounds,
   launchAfterPreflight,
@@ -36,6 +37,19 @@ it('marks the matching part of a name', async () => {
   await enterText('Search tracks, buses, files', 'glock')
 
   expect(screen.getByTestId('search-match')).toHaveTextContent('Glock')
+})
+
+it('keeps the scroll position of the routing map across a reconnect', async () => {
+  const { host } = await launchAfterPreflight()
+  await pressButton(/Routing Map/)
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear()
+
+  host.cutLink()
+  await advanceTime(5_000, 500)
+  host.restoreLink()
+  await advanceTime(2_000)
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled()
 })
 
 it('previews each output name with its round', async () => {
@@ -129,6 +143,15 @@ describe('during a real run', () => {
   it('closes the confirmation when the run ends meanwhile', async () => {
     await pressButton('Cancel')
     await advanceRounds(3)
+
+    expect(screen.queryByText('Cancel the real run?')).toBeNull()
+  })
+
+  it('closes the confirmation when the connection is lost meanwhile', async () => {
+    await pressButton('Cancel')
+
+    fixture.host.cutLink()
+    await advanceRounds(1)
 
     expect(screen.queryByText('Cancel the real run?')).toBeNull()
   })

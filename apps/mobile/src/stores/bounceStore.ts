@@ -5,7 +5,7 @@ import type { JobTrackerState } from '../services/bounce/jobTracker'
 import type { Services } from '../services/createServices'
 import { createMirrorStore } from './mirrorStore'
 
-export { canStartRun, type BounceRequest } from '../services/bounce/bounceRequests'
+export { canStartRun } from '../services/bounce/bounceRequests'
 
 type BounceActions = {
   startPreflight: (kind: BounceKind) => void

@@ -78,7 +78,7 @@ export function JobActions() {
       {isConfirmingCancel && (
         <ConfirmationSheet
           text={t('job.cancelRun', { returnObjects: true })}
-          isObsolete={job?.phase !== 'runRunning'}
+          isObsolete={!isCurrent || job?.phase !== 'runRunning'}
           onAnswer={answerConfirmation}
         />
       )}

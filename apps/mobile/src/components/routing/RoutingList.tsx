@@ -66,6 +66,7 @@ export function RoutingList({ routing: { entries, totalCount } }: Props) {
       {matches.length > 0 ? (
         <VirtualList
           items={matches}
+          scrollResetKey={query}
           renderRow={(entry) => <RoutingRow entry={entry} query={query} />}
         />
       ) : (

@@ -4,14 +4,19 @@ import { useEffect, useRef, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { ListCell } from './List'
 
-type Props<Item> = { items: Item[]; renderRow: (item: Item) => ReactNode }
+type Props<Item> = {
+  items: Item[]
+  renderRow: (item: Item) => ReactNode
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string
+}
 
-export function VirtualList<Item>({ items, renderRow }: Props<Item>) {
+export function VirtualList<Item>({ items, renderRow, scrollResetKey }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null)
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [items])
+  }, [scrollResetKey])
 
   return (
     <FlashList

@@ -86,6 +86,16 @@ it.each([
   expect(host.getPayloads('bounce.run')).toEqual(expectedPayloads)
 })
 
+it('cancels a job while the export directory is still opening', async () => {
+  const { host, reportStates, getState } = await createBounceFixture()
+  await reportStates(createRound(2))
+  getState('bounce').openExportDirectory()
+
+  getState('bounce').cancelJob()
+
+  expect(host.getPayloads('bounce.cancel')).toHaveLength(1)
+})
+
 it('cancels the running job by its id', async () => {
   const { host, reportStates, getState } = await createBounceFixture()
   await reportStates(createRound(2))

@@ -14,7 +14,7 @@ import type { JobTracker, JobTrackerState } from './jobTracker'
 // A host on the LAN answers between the two taps of a double tap, so `pendingRequest` is no guard.
 const DOUBLE_TAP_INTERVAL_MS = 300
 
-export type BounceRequest = BounceKind | 'run' | 'cancel' | 'openExportDirectory'
+type BounceRequest = BounceKind | 'run' | 'cancel' | 'openExportDirectory'
 
 export type BounceRequestsState = {
   pendingRequest: BounceRequest | null
@@ -46,10 +46,15 @@ export function createBounceRequests({ connection, jobTracker }: Dependencies) {
     return Math.abs(Date.now() - lastSent.sentAtMs) < DOUBLE_TAP_INTERVAL_MS
   }
 
-  function sendRequest(request: BounceRequest, message: PhoneMessage) {
-    const canSend = jobTracker.state.getState().isCurrent && !state.getState().pendingRequest
-    if (!canSend || isDoubleTap(request)) return
+  /** The host's file manager can be slow to open, which must not block a command such as Cancel. */
+  function isBlocked(request: BounceRequest) {
+    const { pendingRequest } = state.getState()
+    if (pendingRequest === 'openExportDirectory') return request === pendingRequest
+    return pendingRequest !== null
+  }
 
+  function sendRequest(request: BounceRequest, message: PhoneMessage) {
+    if (!jobTracker.state.getState().isCurrent || isBlocked(request) || isDoubleTap(request)) return
     lastSent = { request, type: message.type, sentAtMs: Date.now() }
     hasRequestedJob ||= message.type === 'bounce.start' || message.type === 'bounce.run'
     replyTimer.start(REPLY_TIMEOUT_MS)
