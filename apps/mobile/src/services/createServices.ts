@@ -68,7 +68,7 @@ function createBounceServices(device: DeviceServices, core: CoreServices, i18n: 
   const notificationPoster = createNotificationPoster({ ...core, notifications })
   const monitoring = { i18n, appState, jobTracker, jobMonitor, notificationPoster }
 
-  startJobNotifications(monitoring)
+  startJobNotifications({ ...core, ...monitoring })
   if (backgroundTask.canBeSuspended) startEstimateNotification({ ...core, ...monitoring })
   const backgroundTaskHolder = createBackgroundTaskHolder({
     ...monitoring,

@@ -17,7 +17,7 @@ export type JobMonitor = ReturnType<typeof createJobMonitor>
 
 type Dependencies = { connection: HostConnection; jobTracker: JobTracker }
 
-/** Decides for how long a job is worth keeping the app awake for. */
+/** Monitors a running job until it ends or `OFFLINE_MONITORING_TIMEOUT_MS` expires. */
 export function createJobMonitor({ connection, jobTracker }: Dependencies) {
   const state = createServiceState<JobMonitorState>({ monitoredJob: null, unreachableJobId: null })
   const offlineTimer = createTimer(handleOfflineTimeout)

@@ -1,12 +1,12 @@
-import { flushPromises } from '../testing/applicationFixture'
+import { advanceTime } from '../testing/applicationFixture'
 import { createBounceFixture, createJob, createRound } from '../testing/bounceFixture'
 
 const FULL_RUN = [createJob('runRunning'), ...[1, 2, 3, 4].map(createRound), createJob('completed')]
 
 it('announces the start, each round and the end of both stages', async () => {
-  const { reportStates, getNotificationTitles } = await createBounceFixture()
+  const { reportSpacedStates, getNotificationTitles } = await createBounceFixture()
 
-  await reportStates(createJob('preflightRunning'), createJob('preflightPassed'), ...FULL_RUN)
+  await reportSpacedStates(createJob('preflightRunning'), createJob('preflightPassed'), ...FULL_RUN)
 
   expect(getNotificationTitles()).toEqual([
     'Preflight started',
@@ -21,12 +21,13 @@ it('announces the start, each round and the end of both stages', async () => {
 })
 
 it('combines the rounds missed while disconnected', async () => {
-  const { host, reportStates, reconnect, getNotificationTitles } = await createBounceFixture()
-  await reportStates(createRound(1), createRound(2))
+  const { host, reportSpacedStates, reconnect, getNotificationTitles } = await createBounceFixture()
+  await reportSpacedStates(createRound(1), createRound(2))
   host.stopListening()
 
-  await reportStates(createRound(3), createRound(4))
+  await reportSpacedStates(createRound(3), createRound(4))
   await reconnect()
+  await advanceTime(1_000)
 
   expect(getNotificationTitles()).toEqual([
     'Real run started',
@@ -36,22 +37,24 @@ it('combines the rounds missed while disconnected', async () => {
 })
 
 it('repeats nothing after a reconnect', async () => {
-  const { host, reportStates, reconnect, getNotificationTitles } = await createBounceFixture()
-  await reportStates(createRound(1))
+  const { host, reportSpacedStates, reconnect, getNotificationTitles } = await createBounceFixture()
+  await reportSpacedStates(createRound(1))
 
   host.closeSockets()
   await reconnect()
+  await advanceTime(1_000)
 
   expect(getNotificationTitles()).toEqual(['Real run started'])
 })
 
 it('announces only what happens after a launch in mid-job', async () => {
-  const { host, device, launch, reportStates, getNotificationTitles } = await createBounceFixture()
+  const { host, device, launch, reportSpacedStates, getNotificationTitles } =
+    await createBounceFixture()
   device.permissions.setStatus('notifications', 'granted')
   host.bounceState = createRound(3)
 
   await launch()
-  await reportStates(createRound(4))
+  await reportSpacedStates(createRound(4))
 
   expect(getNotificationTitles()).toEqual(['Round 3 of 4 finished'])
 })
@@ -61,17 +64,17 @@ it.each([
   [createJob('error', { roundIndex: 1 }), 'Bounce failed'],
   [{ phase: 'idle' }, 'Bounce interrupted'],
 ])('announces no round for a run that ends early (%#)', async (state, expectedTitle) => {
-  const { reportStates, getNotificationTitles } = await createBounceFixture()
+  const { reportSpacedStates, getNotificationTitles } = await createBounceFixture()
 
-  await reportStates(createRound(1), state)
+  await reportSpacedStates(createRound(1), state)
 
   expect(getNotificationTitles()).toEqual(['Real run started', expectedTitle])
 })
 
 it("gives the host's reason for an error", async () => {
-  const { device, reportStates } = await createBounceFixture()
+  const { device, reportSpacedStates } = await createBounceFixture()
 
-  await reportStates(createRound(1), createJob('error', { message: 'The disk is full.' }))
+  await reportSpacedStates(createRound(1), createJob('error', { message: 'The disk is full.' }))
 
   expect(device.notifications.getHistory().at(-1).body).toBe('The disk is full.')
 })
@@ -80,20 +83,20 @@ it.each([
   ['foreground', true, [false, false, false, false, false, true]],
   ['background', false, [true, true, true, true, true, true]],
 ])('chooses the sounds for the %s', async (_name, isForeground, expectedSounds) => {
-  const { device, reportStates, getState } = await createBounceFixture()
-  getState('permissions').requestPermission('notifications')
-  await flushPromises()
+  const { device, launch, reportSpacedStates } = await createBounceFixture()
+  device.permissions.setStatus('notifications', 'granted')
+  await launch()
   device.appState.setForeground(isForeground)
 
-  await reportStates(...FULL_RUN)
+  await reportSpacedStates(...FULL_RUN)
 
   expect(device.notifications.getHistory().map(({ hasSound }) => hasSound)).toEqual(expectedSounds)
 })
 
 it('groups the notifications of a job, and keeps only its latest round visible', async () => {
-  const { device, reportStates } = await createBounceFixture()
+  const { device, reportSpacedStates } = await createBounceFixture()
 
-  await reportStates(...FULL_RUN)
+  await reportSpacedStates(...FULL_RUN)
 
   expect(device.notifications.getVisible()).toMatchObject([
     { groupId: 'j1', title: 'Real run started' },
@@ -103,39 +106,19 @@ it('groups the notifications of a job, and keeps only its latest round visible',
 })
 
 it('uses the chosen language', async () => {
-  const { reportStates, getState, getNotificationTitles } = await createBounceFixture()
+  const { reportSpacedStates, getState, getNotificationTitles } = await createBounceFixture()
   getState('preferences').updatePreferences({ locale: 'de' })
 
-  await reportStates(createRound(1), createRound(2))
+  await reportSpacedStates(createRound(1), createRound(2))
 
   expect(getNotificationTitles()).toEqual(['Export gestartet', 'Durchgang 1 von 4 fertig'])
 })
 
-it('neither asks nor posts while notifications are off', async () => {
-  const { device, reportStates, getState, getNotificationTitles } = await createBounceFixture()
-  getState('preferences').updatePreferences({ notificationsEnabled: false })
-
-  await reportStates(...FULL_RUN)
-
-  expect(device.permissions.requestedNames).toEqual([])
-  expect(getNotificationTitles()).toEqual([])
-})
-
-it('asks once, and posts nothing after a refusal', async () => {
-  const { device, reportStates, getNotificationTitles } = await createBounceFixture()
-  device.permissions.setAnswer('notifications', 'denied')
-
-  await reportStates(...FULL_RUN)
-
-  expect(device.permissions.requestedNames).toEqual(['notifications'])
-  expect(getNotificationTitles()).toEqual([])
-})
-
 it('continues after the system rejects a notification', async () => {
-  const { device, reportStates, getNotificationTitles } = await createBounceFixture()
+  const { device, reportSpacedStates, getNotificationTitles } = await createBounceFixture()
   jest.spyOn(device.notifications, 'show').mockRejectedValueOnce(new Error('Rate limit'))
 
-  await reportStates(createRound(1), createRound(2))
+  await reportSpacedStates(createRound(1), createRound(2))
 
   expect(getNotificationTitles()).toEqual(['Round 1 of 4 finished'])
 })

@@ -5,7 +5,7 @@ import type { i18n as I18n } from 'i18next'
 import type { BackgroundTaskProgress } from '../../device/background'
 import type { JobOutcome, Milestone } from './milestones'
 
-export type NotificationText = { title: string; body: string }
+type NotificationText = { title: string; body: string }
 
 function describeJob(i18n: I18n, { kind, projectName }: BounceJob): string {
   return [i18n.t(`job.kinds.${kind}`), projectName].filter(Boolean).join(' · ')

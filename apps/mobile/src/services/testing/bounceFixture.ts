@@ -1,4 +1,4 @@
-import { createConnectedFixture, flushPromises } from './applicationFixture'
+import { advanceTime, createConnectedFixture, flushPromises } from './applicationFixture'
 
 export function createJob(phase, changes = {}) {
   return {
@@ -27,9 +27,18 @@ export async function createBounceFixture(deviceOverrides = {}) {
     }
   }
 
+  /** Leaves a second after each state, so that the states do not count as one backlog. */
+  async function reportSpacedStates(...states) {
+    for (const state of states) {
+      fixture.host.setBounceState(state)
+      await advanceTime(1_000)
+    }
+  }
+
   return {
     ...fixture,
     reportStates,
+    reportSpacedStates,
     getNotificationTitles: () =>
       fixture.device.notifications.getHistory().map(({ title }) => title),
   }
