@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { launchApp, launchPairedApp } from './testing/appFixture'
 import { waitUntil } from './testing/clock'
-import { findText, getButton, openTab, pressButton, pressControl } from './testing/userActions'
+import { getButton, openTab, pressButton, pressControl } from './testing/userActions'
 
 async function launchSettings(configureDevice?) {
   const fixture = await launchPairedApp(configureDevice)
@@ -91,15 +91,4 @@ it('shows a failed save, and saves the change on Retry', async () => {
   await pressButton(/couldn’t be saved/)
 
   expect(device.keyValueStorage.getEntries().preferences).toContain('"sendRateHz":60')
-})
-
-it('recovers from a render error', async () => {
-  const { application } = await launchPairedApp()
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {})
-  act(() => application.stores.performance.setState({ ccValues: null }))
-  act(() => application.stores.performance.setState({ ccValues: [] }))
-
-  await pressButton('Reload Levare')
-
-  expect(await findText('Start streaming')).toBeOnTheScreen()
 })

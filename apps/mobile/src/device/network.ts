@@ -1,4 +1,4 @@
-export type SocketListener = {
+type SocketListener = {
   onOpen: () => void
   /** `data` is a string for a text frame. */
   onMessage: (data: unknown) => void

@@ -56,7 +56,8 @@ export async function launchApp(configureDevice?) {
   }
 
   closeFixture = async () => {
-    act(() => application.dispose())
+    // `application` is undefined if the launch threw. An open host would keep Jest from exiting.
+    act(() => application?.dispose())
     await host.close()
   }
 

@@ -5,7 +5,7 @@ const MIN_OBSERVED_DURATION_MS = 1_000
 
 /**
  * Returns a function that estimates the end of the job's current phase in epoch milliseconds. It
- * uses the progress observed on this phone and not `startedAt`, because the host's clock can differ.
+ * uses the progress observed locally and not `startedAt`, because the host's clock can differ.
  */
 export function createFinishEstimator() {
   let baseline: { job: BounceJob; observedAtMs: number } | null = null

@@ -14,7 +14,7 @@ export function useSharedReading(): SharedValue<MotionReading> {
 
   useFocusEffect(
     useCallback(
-      () => subscribeToReadings((reading) => sharedReading.set({ ...reading })),
+      () => subscribeToReadings((reading) => sharedReading.set(reading)),
       [subscribeToReadings, sharedReading],
     ),
   )
@@ -34,7 +34,7 @@ export function useSampledReading(): MotionReading {
         pendingReading = reading
       })
       const timer = setInterval(() => {
-        if (pendingReading) setSampledReading({ ...pendingReading })
+        if (pendingReading) setSampledReading(pendingReading)
         pendingReading = null
       }, TEXT_REFRESH_INTERVAL_MS)
 

@@ -5,12 +5,12 @@ import type { LucideIcon } from './icons'
 
 type Props = { icon: LucideIcon; color?: ColorToken; size?: number; strokeWidth?: number }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20, strokeWidth = 2 }: Props) {
+export function Icon({ icon: IconComponent, color = 'text', size = 20, strokeWidth = 2 }: Props) {
   const colors = useColors()
 
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
+      <IconComponent color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   )
 }

@@ -21,8 +21,6 @@ import { createWebSocket } from './createWebSocket'
 type PlatformServices = Pick<DeviceServices, 'deviceName' | 'backgroundTask' | 'lowLatencyWifi'>
 
 export function createDeviceServices(): DeviceServices {
-  const appState = createAppState()
-
   return {
     ...createPlatformServices(),
     motionSensor: createMotionSensor(),
@@ -33,10 +31,10 @@ export function createDeviceServices(): DeviceServices {
     tokenStorage: createTokenStorage(),
     permissions: createPermissions(),
     notifications: createNotifications(),
-    keepAwake: createKeepAwake(appState),
+    keepAwake: createKeepAwake(),
     haptics: createHaptics(),
     systemLocale: { getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag) },
-    appState,
+    appState: createAppState(),
   }
 }
 

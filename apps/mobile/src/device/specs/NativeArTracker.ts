@@ -12,7 +12,7 @@ export type NativeArPose = {
   tracking: 'normal' | 'limited' | 'none'
 }
 
-export type NativeArFailure = { reason: 'cameraUnavailable' | 'sessionFailed' }
+type NativeArFailure = { reason: 'cameraUnavailable' | 'sessionFailed' }
 
 export interface Spec extends TurboModule {
   isSupported(): Promise<boolean>

@@ -2,8 +2,8 @@ import { DEFAULT_PORT } from '@levare/shared/protocol'
 import ipaddr from 'ipaddr.js'
 
 export type HostEndpoint = { address: string; port: number }
-export type AddressError = 'empty' | 'malformed' | 'notLocal'
-export type PortError = 'malformed' | 'outOfRange'
+type AddressError = 'empty' | 'malformed' | 'notLocal'
+type PortError = 'malformed' | 'outOfRange'
 
 type EndpointResult =
   | { ok: true; endpoint: HostEndpoint }

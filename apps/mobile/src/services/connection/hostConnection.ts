@@ -131,7 +131,7 @@ export function createHostConnection({ createSocket, hostRegistry }: Dependencie
     else startAttempt()
   }
 
-  /** Timers stand still while the app is suspended, and the socket may have died meanwhile. */
+  /** Timers do not run while the app is suspended, and the socket may have closed meanwhile. */
   function handleForeground() {
     const { status, lastError } = state.getState()
     if (status === 'reconnecting') offlineTimer.start(OFFLINE_TIMEOUT_MS)

@@ -23,7 +23,7 @@ type Options = {
   onEnd: (reason: SocketEndReason) => void
 }
 
-/** Opens a socket, asks the host for its identity, and ends when the host falls silent. */
+/** Opens a socket, asks the host for its identity, and ends after `REPLY_TIMEOUT_MS` of silence. */
 export function openHostSession(options: Options): HostSession {
   const pingTimer = createTimer(sendPing)
   const silenceTimer = createTimer(() => endSession('connectionLost'))

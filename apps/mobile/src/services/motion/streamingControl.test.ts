@@ -106,12 +106,15 @@ describe('with Hold to send', () => {
     expect(getControlFrames().map(({ isStreaming }) => isStreaming)).toEqual([false, true, false])
   })
 
-  it('releases the hold on Stop', async () => {
-    const { getState } = await createStreamingFixture({ holdToSend: true })
-    getState('motion').setHeld(true)
+  it.each([
+    ['Stop', ({ getState }) => getState('motion').stopStreaming()],
+    ['backgrounding', ({ device }) => device.appState.setForeground(false)],
+  ])('releases the hold on %s', async (_name, endStreaming) => {
+    const fixture = await createStreamingFixture({ holdToSend: true })
+    fixture.getState('motion').setHeld(true)
 
-    getState('motion').stopStreaming()
+    endStreaming(fixture)
 
-    expect(getState('motion').isHeld).toBe(false)
+    expect(fixture.getState('motion').isHeld).toBe(false)
   })
 })

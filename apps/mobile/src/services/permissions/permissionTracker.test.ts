@@ -4,7 +4,7 @@ import { createLaunchedFixture, flushPromises } from '../testing/applicationFixt
 async function refuseCameraOnAndroid() {
   const fixture = await createLaunchedFixture()
   jest.spyOn(fixture.device.permissions, 'request').mockResolvedValue('denied')
-  fixture.getState('permissions').requestPermission('camera')
+  fixture.getState('motion').selectMode('ar')
   await flushPromises()
   return fixture
 }
@@ -36,7 +36,7 @@ it('notices a refused permission that was granted in the system settings', async
 it('can ask again after iOS has reset a refusal', async () => {
   const { device, launch, getState } = await createLaunchedFixture()
   device.permissions.setAnswer('camera', 'denied')
-  getState('permissions').requestPermission('camera')
+  getState('motion').selectMode('ar')
   await flushPromises()
 
   device.permissions.setStatus('camera', 'undetermined')

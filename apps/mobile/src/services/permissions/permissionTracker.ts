@@ -13,7 +13,7 @@ export function createPermissionTracker({ permissions, consent }: Dependencies) 
     camera: 'undetermined',
     notifications: 'undetermined',
   })
-  // Closing a prompt foregrounds the app. The check that follows must not overtake the answer.
+  // Closing a prompt foregrounds the app. The check that follows must wait for the request.
   const mutex = new Mutex()
 
   /** A failed system call leaves the last known status in place. */

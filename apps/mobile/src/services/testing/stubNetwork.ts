@@ -13,7 +13,7 @@ function createStubHost(description, sockets) {
   const host = {
     ...description,
     token: `token-of-${description.id}`,
-    /** While false, packets vanish in both directions and neither side gets an error. */
+    /** While false, packets are dropped in both directions and neither side gets an error. */
     isReachable: true,
     /** While false, each connection attempt is refused. */
     isListening: true,
