@@ -4,6 +4,7 @@ import { closeReasons, type CloseReason } from './closeReasons'
 import type { UpgradedSocket } from './socketListener'
 
 const IDLE_TIMEOUT_MS = 15_000
+const MAX_MESSAGE_BYTES = limits.maxPhoneMessageBytes
 const MAX_SEND_BUFFER_BYTES = 2 * limits.maxHostMessageBytes
 /** For a masked WebSocket frame below 64 KiB (RFC 6455, section 5.2). */
 const MAX_FRAME_HEADER_BYTES = 8
@@ -58,7 +59,7 @@ export function createPhoneConnection(socket: UpgradedSocket, { onMessage, onClo
   }
 
   function handleData(data: Buffer, isBinary: boolean) {
-    if (data.length > limits.maxPhoneMessageBytes) close(closeReasons.messageSize)
+    if (data.length > MAX_MESSAGE_BYTES) close(closeReasons.messageSize)
     if (isOpen && !isBinary) handleText(data)
     // Last, so that it does not delay a frame's MIDI.
     enforceRateLimit()

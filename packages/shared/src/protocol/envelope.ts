@@ -1,4 +1,4 @@
-import type { z } from 'zod'
+import { z } from 'zod'
 import { PROTOCOL_VERSION } from './constants'
 import {
   hostPayloadSchemas,
@@ -32,14 +32,16 @@ function isEnvelope(value: unknown): value is Envelope {
   return typeof value === 'object' && value !== null && 'v' in value && typeof value.v === 'number'
 }
 
-function createDecoder<Message>(payloadSchemas: Record<string, z.ZodType>) {
-  const schemasByType = new Map<unknown, z.ZodType>(Object.entries(payloadSchemas))
+function createDecoder<Message>(getPayloadSchemas: () => Record<string, z.ZodType>) {
+  let schemasByType: Map<unknown, z.ZodType> | undefined
 
   return function decodeMessage(text: string): DecodeResult<Message> {
     const envelope = parseJson(text)
     if (!isEnvelope(envelope) || envelope.v < PROTOCOL_VERSION) return { kind: 'invalid' }
     if (envelope.v > PROTOCOL_VERSION) return { kind: 'newerVersion' }
 
+    // Deferred, so that the phone does not compile a schema that only the host uses.
+    schemasByType ??= new Map(Object.entries(getPayloadSchemas()))
     const { type } = envelope
     const payload = schemasByType.get(type)?.safeParse(envelope.payload)
     if (!payload?.success) return { kind: 'invalid' }
@@ -48,7 +50,10 @@ function createDecoder<Message>(payloadSchemas: Record<string, z.ZodType>) {
 }
 
 /** Decodes a text frame from a phone. Malformed input and unknown types give `invalid`. */
-export const decodePhoneMessage = createDecoder<PhoneMessage>(phonePayloadSchemas)
+export const decodePhoneMessage = createDecoder<PhoneMessage>(() => ({
+  ...phonePayloadSchemas,
+  motion: z.compile(phonePayloadSchemas.motion),
+}))
 
 /** Decodes a text frame from a host. Malformed input and unknown types give `invalid`. */
-export const decodeHostMessage = createDecoder<HostMessage>(hostPayloadSchemas)
+export const decodeHostMessage = createDecoder<HostMessage>(() => hostPayloadSchemas)

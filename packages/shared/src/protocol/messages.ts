@@ -38,8 +38,7 @@ export const phonePayloadSchemas = {
   hello: z.object({ token: z.string().optional() }),
   pair: z.object({ deviceName: z.string(), code: z.string().optional() }),
   ping: pingSchema,
-  // Compiled because it is on the latency path, and lazily because only the host parses it.
-  motion: z.lazy(() => z.compile(motionFrameSchema)),
+  motion: motionFrameSchema,
   'bounce.start': z.object({ kind: bounceKindSchema }),
   'bounce.run': z.object({ id: z.string() }),
   'bounce.cancel': z.object({ id: z.string() }),
