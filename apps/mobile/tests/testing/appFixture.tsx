@@ -28,7 +28,12 @@ beforeEach(() => {
   Dimensions.set({ window: WINDOW })
 })
 
-afterEach(() => closeFixture())
+afterEach(async () => {
+  await closeFixture()
+  // Pending fake timers and recorded mock calls retain the component tree of each test.
+  jest.clearAllTimers()
+  jest.clearAllMocks()
+})
 
 /** Renders a fresh install of the app beside a fake host that discovery can find. */
 export async function launchApp(configureDevice?) {
