@@ -1,4 +1,4 @@
-import { hostPayloadSchemas } from '@levare/shared/protocol'
+import { encodeMessage, hostPayloadSchemas, limits } from '@levare/shared/protocol'
 import { createControllerFixture } from './testing/controllerFixture'
 import { getJobView } from './testing/jobView'
 
@@ -74,6 +74,28 @@ it.each([
   const { routing } = getJobView(controller)
   expect(routing.entries).toHaveLength(20_000)
   expect(routing.totalCount).toBe(totalCount)
+})
+
+it('truncates long routing entries to the message size that the phone accepts', async () => {
+  const { getTask, updates } = await createControllerFixture('preflightRunning')
+  const entries = Array(20_000).fill({ ...ENTRY, source: 'Flöte "1"'.repeat(50) })
+  const fileNames = Array(1_000).fill('Brass.wav')
+
+  getTask().reportRouting({ entries, fileNames })
+
+  const messageBytes = Buffer.byteLength(encodeMessage(updates.at(-1)))
+  expect(messageBytes).toBeLessThanOrEqual(limits.maxHostMessageBytes)
+  expect(messageBytes).toBeGreaterThan(limits.maxHostMessageBytes - 1_000)
+  expect(updates.at(-1).payload.totalCount).toBe(20_000)
+})
+
+it('truncates output names that alone exceed the message size', async () => {
+  const { getTask, updates } = await createControllerFixture('preflightRunning')
+
+  getTask().reportRouting({ entries: [ENTRY], fileNames: Array(30_000).fill('a'.repeat(240)) })
+
+  const messageBytes = Buffer.byteLength(encodeMessage(updates.at(-1)))
+  expect(messageBytes).toBeLessThanOrEqual(limits.maxHostMessageBytes)
 })
 
 it('publishes progress only when the whole percentage changes', async () => {

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import {
-  limits,
-  type BounceJob,
-  type BounceKind,
-  type BounceRouting,
-  type HostMessage,
-  type Validation,
+import type {
+  BounceJob,
+  BounceKind,
+  BounceRouting,
+  HostMessage,
+  Validation,
 } from '@levare/shared/protocol'
 import type { JobContext } from './bounceEngine'
 import { describeValidation } from './englishText'
+import { createRoutingPayload } from './routingPayload'
 
 export type BounceUpdate = Extract<
   HostMessage,
@@ -51,12 +51,7 @@ export function createJobRecord(kind: BounceKind, publishUpdate: (update: Bounce
       },
       reportRouting({ entries, fileNames }) {
         if (signal.aborted) return
-        routing = {
-          jobId,
-          entries: entries.slice(0, limits.maxRoutingEntries),
-          outputs: fileNames.map((fileName, index) => ({ jobId, fileName, round: index + 1 })),
-          ...(entries.length > limits.maxRoutingEntries && { totalCount: entries.length }),
-        }
+        routing = createRoutingPayload(jobId, entries, fileNames)
         updateState({ roundCount: fileNames.length })
         publishUpdate({ type: 'bounce.routing', payload: routing })
       },
