@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs'
+import { homedir } from 'node:os'
+import path from 'node:path'
 import { connectTestPhone } from './server/testing/testPhone'
 import { getDesktopCommand, readPairingDetails, startProcess } from './testing/processes'
 import { createDesktopEnvironment } from './testing/testDesktop'
@@ -60,4 +63,21 @@ it('names the flag that has an invalid value', async () => {
   const { stderr } = await startMain('--console-port', '70000').exit
 
   expect(stderr).toMatch(/--console-port.*0 to 65535/)
+})
+
+it('expands a ~ that the shell left in --project', async () => {
+  await readPairingDetails(startMain('--project=~/Film Cues/Cue.ardour'))
+
+  const { preferences } = JSON.parse(readFileSync(environment.settingsPath, 'utf8'))
+
+  expect(preferences.bounce.projectFile).toBe(path.join(homedir(), 'Film Cues', 'Cue.ardour'))
+})
+
+it('starts again after a crash', async () => {
+  await readPairingDetails(startMain())
+  await desktopProcess.stop('SIGKILL')
+
+  const { code } = await readPairingDetails(startMain())
+
+  expect(code).toHaveLength(6)
 })

@@ -4,6 +4,7 @@ import { DEFAULT_PORT } from '@levare/shared/protocol'
 import { Command, InvalidArgumentError } from 'commander'
 import envPaths from 'env-paths'
 import { WILDCARD_ADDRESS } from '../discovery/addresses'
+import { parseUserPath } from '../parseUserPath'
 import type { DesktopOptions } from '../startDesktop'
 
 const DEFAULT_CONSOLE_PORT = 9474
@@ -33,7 +34,7 @@ function parsePort(text: string): number {
 
 /** npm runs scripts in the repository root, and passes the user's directory as INIT_CWD. */
 function parsePath(text: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', text)
+  return path.resolve(process.env.INIT_CWD ?? '', parseUserPath(text))
 }
 
 /** Prints a usage error and exits when `argv` is invalid. */

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { pathToFileURL } from 'node:url'
 import { listDirectory } from './listDirectory'
 
 let directory
@@ -27,6 +28,14 @@ it('lists the directory of a file', async () => {
 
 it('accepts a path pasted with quotes and spaces', async () => {
   expect(await listDirectory(` "${directory}/" `)).toMatchObject({ directory })
+})
+
+it('accepts a path copied from a terminal, with escaped spaces', async () => {
+  expect(await listDirectory(directory.replaceAll(' ', '\\ '))).toMatchObject({ directory })
+})
+
+it('accepts a file URL', async () => {
+  expect(await listDirectory(pathToFileURL(directory).href)).toMatchObject({ directory })
 })
 
 it('reports a path that does not exist', async () => {

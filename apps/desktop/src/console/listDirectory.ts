@@ -2,6 +2,7 @@ import { readdir, stat } from 'node:fs/promises'
 import { homedir } from 'node:os'
 import path from 'node:path'
 import { getErrorCode } from '../getErrorCode'
+import { parseUserPath } from '../parseUserPath'
 
 const PROJECT_EXTENSION = '.ardour'
 
@@ -17,12 +18,6 @@ export type DirectoryListing = {
 
 export type ListingError = 'notFound' | 'unreadable'
 
-/** Accepts a path as it is pasted: quoted, or starting with `~`. Empty text is the home directory. */
-function resolveTypedPath(text: string): string {
-  const unquotedText = text.trim().replace(/^(["'])(.*)\1$/, '$2')
-  return path.resolve(homedir(), unquotedText.replace(/^~(?=$|[/\\])/, '.'))
-}
-
 async function readEntry(directory: string, name: string): Promise<DirectoryEntry> {
   const entryPath = path.join(directory, name)
   // `stat` follows symbolic links, and rejects for a broken one.
@@ -35,7 +30,7 @@ export async function listDirectory(
   typedPath: string,
 ): Promise<DirectoryListing | { error: ListingError }> {
   try {
-    const target = resolveTypedPath(typedPath)
+    const target = path.resolve(homedir(), parseUserPath(typedPath))
     const directory = (await stat(target)).isDirectory() ? target : path.dirname(target)
     const parentDirectory = path.dirname(directory)
     const names = (await readdir(directory)).filter((name) => !name.startsWith('.'))

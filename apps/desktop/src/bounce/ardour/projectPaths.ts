@@ -1,8 +1,8 @@
 import { stat } from 'node:fs/promises'
 import path from 'node:path'
+import { parseUserPath } from '../../parseUserPath'
 import { BounceError } from '../bounceEngine'
 import type { BounceSettings } from '../bounceSettings'
-import { parseUserPath } from '../userPath'
 
 /** A project's directory stands for the `.ardour` file of the same name inside it. */
 export async function resolveProjectFile(settings: BounceSettings): Promise<string> {

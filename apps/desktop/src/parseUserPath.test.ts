@@ -1,5 +1,5 @@
 import { homedir } from 'node:os'
-import { parseUserPath } from './userPath'
+import { parseUserPath } from './parseUserPath'
 
 it.each([
   '/Music/Cue (2).ardour',
