@@ -2,6 +2,8 @@ import { createMidiPorts } from './midiPorts'
 import { createFakeMidiDriver } from './testing/fakeMidiDriver'
 
 const MESSAGE = [0xb0, 1, 64]
+const PITCH_BEND_UP = [0xe2, 0x7f, 0x7f]
+const PITCH_BEND_CENTER = [0xe2, 0x00, 0x40]
 const VIRTUAL_PORTS = { outputPort: null, inputPort: null }
 const LOOPBACK_OUTPUT = { outputPort: 'Loopback Port', inputPort: null }
 
@@ -71,4 +73,35 @@ it('opens the chosen output once it is plugged in', () => {
   ports.send(MESSAGE)
 
   expect(driver.sentMessages).toEqual([{ portName: 'Loopback Port', message: MESSAGE }])
+})
+
+it('keeps its ports open when one scan fails', () => {
+  const { driver, ports } = createFixture(VIRTUAL_PORTS)
+
+  driver.system.isAvailable = false
+  ports.connectPorts(VIRTUAL_PORTS)
+  ports.send(MESSAGE)
+
+  expect(driver.sentMessages).toEqual([{ portName: null, message: MESSAGE }])
+})
+
+it('centers pitch bend on the previous output when another is chosen', () => {
+  const { driver, ports } = createFixture(VIRTUAL_PORTS)
+  ports.send(PITCH_BEND_UP)
+
+  ports.connectPorts(LOOPBACK_OUTPUT)
+
+  expect(driver.sentMessages).toContainEqual({ portName: null, message: PITCH_BEND_CENTER })
+})
+
+it('sends a reconnected output the pitch bend that it missed', () => {
+  const { driver, ports } = createFixture(LOOPBACK_OUTPUT)
+  ports.send(PITCH_BEND_UP)
+  driver.system.portNames = []
+  ports.send(PITCH_BEND_CENTER)
+
+  driver.system.portNames = ['Loopback Port']
+  ports.connectPorts(LOOPBACK_OUTPUT)
+
+  expect(driver.sentMessages.at(-1).message).toEqual(PITCH_BEND_CENTER)
 })

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { MidiDriver } from './MidiDriver'
+import { createPitchBendTracker } from './pitchBendTracker'
 
 /** A port name of `null` selects the virtual port. */
 export const midiSettingsSchema = z.object({
@@ -40,7 +41,7 @@ function createPortConnection<Port extends { close: () => void }>(
     }
   }
 
-  return { connectPort, getPort: () => current?.port, close }
+  return { connectPort, getName: () => current?.name, getPort: () => current?.port, close }
 }
 
 export function createMidiPorts(driver: MidiDriver, onMessage: (message: number[]) => void) {
@@ -50,6 +51,7 @@ export function createMidiPorts(driver: MidiDriver, onMessage: (message: number[
     (portName) => driver.openInput(portName, onMessage),
     canCreateVirtualPorts,
   )
+  const pitchBendTracker = createPitchBendTracker()
   let state: MidiState = { isAvailable: false }
 
   function close() {
@@ -58,28 +60,43 @@ export function createMidiPorts(driver: MidiDriver, onMessage: (message: number[
     state = { isAvailable: false }
   }
 
-  /** Lists the system's ports again and opens the selected ones that are present. */
-  function connectPorts({ outputPort, inputPort }: MidiSettings) {
+  function listPorts() {
     try {
-      const { outputs, inputs } = driver.listPorts()
-      state = {
-        isAvailable: true,
-        canCreateVirtualPorts,
-        output: output.connectPort(outputPort, outputs),
-        input: input.connectPort(inputPort, inputs),
-      }
+      return driver.listPorts()
     } catch {
-      close()
+      return undefined
     }
   }
 
-  function send(message: number[]) {
+  /** Opens the selected ports that are present. If the ports cannot be listed, nothing changes. */
+  function connectPorts({ outputPort, inputPort }: MidiSettings) {
+    const portNames = listPorts()
+    if (!portNames) return
+
+    // An instrument stays out of tune if its port is deselected or unplugged during a pitch bend.
+    const previousPort = output.getPort()
+    if (outputPort !== output.getName()) pitchBendTracker.getCenterMessages().forEach(writeMessage)
+    state = {
+      isAvailable: true,
+      canCreateVirtualPorts,
+      output: output.connectPort(outputPort, portNames.outputs),
+      input: input.connectPort(inputPort, portNames.inputs),
+    }
+    if (output.getPort() !== previousPort) pitchBendTracker.getLastMessages().forEach(writeMessage)
+  }
+
+  function writeMessage(message: number[]) {
     try {
       output.getPort()?.send(message)
     } catch {
       // The next `connectPorts` reopens the port or reports it as missing.
       output.close()
     }
+  }
+
+  function send(message: number[]) {
+    writeMessage(message)
+    pitchBendTracker.recordMessage(message)
   }
 
   return { getState: () => state, connectPorts, send, close }
