@@ -79,3 +79,22 @@ it('learns a trigger on a channel without a set', async () => {
 
   expect(await learnedEvent).toEqual({ channel: 16, trigger: { kind: 'note', number: 12 } })
 })
+
+it('learns the program change that follows a bank select', async () => {
+  const learnedEvent = tracker.waitForTrigger()
+
+  tracker.handleMidiMessage([0xb0, 0, 1])
+  tracker.handleMidiMessage([0xb0, 32, 0])
+  tracker.handleMidiMessage([0xc0, 5])
+
+  expect((await learnedEvent).trigger).toEqual({ kind: 'programChange', number: 5 })
+})
+
+it('learns the keyswitch that follows a high-resolution velocity prefix', async () => {
+  const learnedEvent = tracker.waitForTrigger()
+
+  tracker.handleMidiMessage([0xb0, 88, 17])
+  tracker.handleMidiMessage([0x90, 24, 100])
+
+  expect((await learnedEvent).trigger).toEqual({ kind: 'note', number: 24 })
+})

@@ -1,7 +1,7 @@
-import { EventEmitter, once } from 'node:events'
+import { EventEmitter, on } from 'node:events'
 import type { Articulation } from '../server/ArticulationSource'
-import type { ArticulationSet } from './articulationSet'
-import { isSameTrigger, parseTriggerEvent, type TriggerEvent } from './trigger'
+import type { ArticulationSet, Trigger } from './articulationSet'
+import { isPrefixTrigger, isSameTrigger, parseTriggerEvent, type TriggerEvent } from './trigger'
 
 type ArticulationSelection = { setId?: string; techniqueId?: string }
 
@@ -12,19 +12,19 @@ export function createArticulationTracker(initialSets: ArticulationSet[]) {
   let sets = initialSets
   let selectedSetId: string | undefined
 
-  function findCurrent() {
+  function findSelectedItems() {
     const set = sets.find(({ id }) => id === selectedSetId) ?? sets[0]
     const technique = set?.techniques.find(({ id }) => id === techniqueIdsBySetId.get(set.id))
     return { set, technique }
   }
 
   function getSelection(): ArticulationSelection {
-    const { set, technique } = findCurrent()
+    const { set, technique } = findSelectedItems()
     return { setId: set?.id, techniqueId: technique?.id }
   }
 
   function getArticulation(): Articulation {
-    const { set, technique } = findCurrent()
+    const { set, technique } = findSelectedItems()
     return { articulationSet: set?.name ?? '', technique: technique?.name ?? '' }
   }
 
@@ -54,7 +54,7 @@ export function createArticulationTracker(initialSets: ArticulationSet[]) {
     events.emit('trigger', event)
 
     // Of several sets on one channel, the current one stays selected.
-    const set = [findCurrent().set, ...sets].find((set) => set?.channel === event.channel)
+    const set = [findSelectedItems().set, ...sets].find((set) => set?.channel === event.channel)
     const technique = set?.techniques.find(({ trigger }) => isSameTrigger(trigger, event.trigger))
     // Any note identifies the track being played. Other CCs do not: a DAW may echo the mappings.
     if (set && (technique || event.trigger.kind === 'note')) {
@@ -63,8 +63,13 @@ export function createArticulationTracker(initialSets: ArticulationSet[]) {
   }
 
   async function waitForTrigger(signal?: AbortSignal): Promise<TriggerEvent> {
-    const [event] = (await once(events, 'trigger', { signal })) as [TriggerEvent]
-    return event
+    const triggerEvents = on(events, 'trigger', { signal }) as AsyncIterable<[TriggerEvent]>
+    let previous: Trigger | undefined
+    for await (const [event] of triggerEvents) {
+      if (!isPrefixTrigger(event.trigger, previous)) return event
+      previous = event.trigger
+    }
+    throw new Error('The trigger event stream ended')
   }
 
   function subscribe(listener: () => void) {
