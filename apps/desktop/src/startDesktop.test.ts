@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs'
 import { violins } from './articulation/testing/orchestraSets'
 import { DEFAULT_PRESET } from './mapping/defaultPreset'
 import { connectTestPhone } from './server/testing/testPhone'
@@ -78,4 +79,23 @@ it('names the flag to change when the console port is in use', async () => {
   const secondStart = environment.startDesktop({ consolePort: port })
 
   await expect(secondStart).rejects.toThrow(/is in use.*--console-port/)
+})
+
+it('still reports unreadable settings after a start that failed', async () => {
+  const firstDesktop = await environment.startDesktop()
+  writeFileSync(environment.settingsPath, '{')
+  await expect(environment.startDesktop({ port: firstDesktop.port })).rejects.toThrow()
+  await firstDesktop.stop()
+
+  const { services } = await environment.startDesktop()
+
+  expect(services.settingsStore.getStorageState().backupPath).toContain('unreadable')
+})
+
+it('refuses to share its data directory with a running instance', async () => {
+  const { consoleUrl } = await environment.startDesktop()
+
+  const secondStart = environment.startDesktop()
+
+  await expect(secondStart).rejects.toThrow(`already running at ${consoleUrl}`)
 })

@@ -3,6 +3,7 @@ import { createDesktopServices, type ServiceDependencies } from './desktopServic
 import { isLoopbackAddress, listHostAddresses } from './discovery/addresses'
 import type { Advertisement, AdvertisementOptions } from './discovery/advertiseHost'
 import { getErrorCode } from './getErrorCode'
+import { lockDataDirectory } from './settings/dataDirectoryLock'
 
 export type DesktopOptions = {
   bindAddress: string
@@ -26,10 +27,10 @@ function describeListenError(error: unknown, port: number, flag: string): string
     : `Cannot listen on port ${port} (${code}). Choose another with ${flag}.`
 }
 
-/** Starts Levare Desktop. If a port cannot be bound, it rejects with nothing left open. */
+/** Starts Levare Desktop. If a port or the data directory is in use, it rejects with nothing left open. */
 export async function startDesktop(options: DesktopOptions, dependencies: DesktopDependencies) {
-  const { bindAddress, projectFile } = options
-  const services = createDesktopServices(options.dataDirectory, dependencies)
+  const { bindAddress, dataDirectory, projectFile } = options
+  const services = createDesktopServices(dataDirectory, dependencies)
   const { hostName, hostServer, settingsStore } = services
 
   async function abortStart(error: unknown, port: number, flag: string): Promise<never> {
@@ -48,6 +49,11 @@ export async function startDesktop(options: DesktopOptions, dependencies: Deskto
     .listen(options.consolePort)
     .catch((error) => abortStart(error, options.consolePort, '--console-port'))
 
+  const releaseLock = await lockDataDirectory(dataDirectory, consoleUrl).catch(async (error) => {
+    await Promise.all([services.close(), consoleServer.close()])
+    throw error
+  })
+
   if (projectFile) {
     services.updatePreferences({ bounce: { ...services.getPreferences().bounce, projectFile } })
   }
@@ -62,6 +68,7 @@ export async function startDesktop(options: DesktopOptions, dependencies: Deskto
   async function stop() {
     await Promise.all([services.close(), consoleServer.close(), advertisement?.stop()])
     await settingsStore.saveSettings()
+    await releaseLock()
   }
 
   return { services, consoleUrl, getEndpoint, stop }

@@ -1,9 +1,10 @@
-import { mkdir } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { mkdir, rename } from 'node:fs/promises'
 import path from 'node:path'
 import writeFileAtomic from 'write-file-atomic'
 import { getErrorCode } from '../getErrorCode'
-import { loadSettings } from './loadSettings'
-import type { Settings } from './settings'
+import { readSettings } from './readSettings'
+import { createDefaultSettings, type Settings } from './settings'
 
 const OWNER_READ_WRITE = 0o600
 
@@ -18,10 +19,21 @@ export type StorageState = {
 /** Changes apply at once and are written in the background. A failed write keeps them in memory. */
 export function createSettingsStore(dataDirectory: string) {
   const filePath = path.join(dataDirectory, 'settings.json')
-  let { settings, backupPath } = loadSettings(filePath)
+  const storedSettings = readSettings(filePath)
+  let settings = storedSettings ?? createDefaultSettings()
+  let isFileUnreadable = !storedSettings && existsSync(filePath)
+  let backupPath: string | null = null
   let savedSettings: Settings | undefined
   let saveErrorCode: string | null = null
   let writeQueue = Promise.resolve()
+
+  /** Deferred until the first write, so that a failed start leaves the file for the next to report. */
+  async function backUpUnreadableFile() {
+    const newPath = `${filePath}.unreadable-${Date.now()}`
+    await rename(filePath, newPath)
+    backupPath = newPath
+    isFileUnreadable = false
+  }
 
   async function writeLatestSettings() {
     const snapshot = settings
@@ -29,6 +41,7 @@ export function createSettingsStore(dataDirectory: string) {
 
     try {
       await mkdir(dataDirectory, { recursive: true })
+      if (isFileUnreadable) await backUpUnreadableFile()
       await writeFileAtomic(filePath, JSON.stringify(snapshot, null, 2), { mode: OWNER_READ_WRITE })
       savedSettings = snapshot
       saveErrorCode = null
