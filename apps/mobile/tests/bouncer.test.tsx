@@ -108,6 +108,15 @@ it('reports that the export directory could not be opened', async () => {
   expect(await findText(/^The Mac couldn’t open it/)).toBeOnTheScreen()
 })
 
+it('does not take the second tap on "Start real run" for Cancel', async () => {
+  await launchAfterPreflight()
+
+  await startRealRun()
+  await pressButton('Cancel')
+
+  expect(screen.queryByText('Cancel the real run?')).toBeNull()
+})
+
 describe('during a real run', () => {
   let fixture
 

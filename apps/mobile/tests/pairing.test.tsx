@@ -89,3 +89,14 @@ it('keeps the typed address when nothing answers there', async () => {
   expect(screen.getByText(/^Nothing answers at this address/)).toBeOnTheScreen()
   expect(screen.getByLabelText('IP address or name')).toHaveDisplayValue(`127.0.0.1:${host.port}`)
 })
+
+it('keeps the typed address when the sheet is closed and reopened', async () => {
+  await launchApp()
+  await pressButton('Add manually')
+  await enterText('IP address or name', 'Studio-Mac.local')
+
+  await pressButton('Close')
+  await pressButton('Add manually')
+
+  expect(screen.getByLabelText('IP address or name')).toHaveDisplayValue('Studio-Mac.local')
+})

@@ -12,18 +12,10 @@ import { StorageNotice } from '../components/layout/StorageNotice'
 import { PairingSheet } from '../components/pairing/PairingSheet'
 import { Button } from '../components/ui/Button'
 import { PlusIcon } from '../components/ui/icons'
-import { useAppStore } from '../hooks/useApplication'
 
 export function ConnectScreen() {
   const { t } = useTranslation()
-  const isPairing = useAppStore('pairing', (state) => state.step.name !== 'idle')
-  const closePairing = useAppStore('pairing', (state) => state.closePairing)
   const [isAddingManually, setIsAddingManually] = useState(false)
-
-  function closePairingSheet() {
-    setIsAddingManually(false)
-    closePairing()
-  }
 
   return (
     <>
@@ -44,9 +36,7 @@ export function ConnectScreen() {
           />
         </ScreenFooter>
       </Screen>
-      {(isPairing || isAddingManually) && (
-        <PairingSheet hasAddressForm={isAddingManually} onClose={closePairingSheet} />
-      )}
+      <PairingSheet hasAddressForm={isAddingManually} onClose={() => setIsAddingManually(false)} />
     </>
   )
 }

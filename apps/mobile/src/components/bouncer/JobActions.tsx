@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
+import { DOUBLE_TAP_INTERVAL_MS } from '../../services/bounce/bounceRequests'
 import { canStartRun } from '../../stores/bounceStore'
 import { ScreenFooter } from '../layout/ScreenFooter'
 import { Button } from '../ui/Button'
@@ -41,10 +42,34 @@ function StartActions() {
   )
 }
 
+function CancelButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation()
+  const { isCurrent, pendingRequest } = useAppStore('bounce', (state) => state)
+  const [shownAtMs] = useState(() => Date.now())
+
+  // This button replaces "Start real run", so it would receive the second half of a double tap.
+  function handlePress() {
+    if (Date.now() - shownAtMs >= DOUBLE_TAP_INTERVAL_MS) onPress()
+  }
+
+  return (
+    <Button
+      variant="dangerOutline"
+      icon={XIcon}
+      label={t('job.actions.cancel')}
+      isDisabled={!isCurrent}
+      isLoading={pendingRequest === 'cancel'}
+      onPress={handlePress}
+    />
+  )
+}
+
 export function JobActions() {
   const { t } = useTranslation()
-  const { job, isCurrent, pendingRequest, requestError, cancelJob, dismissRequestError } =
-    useAppStore('bounce', (state) => state)
+  const { job, isCurrent, requestError, cancelJob, dismissRequestError } = useAppStore(
+    'bounce',
+    (state) => state,
+  )
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false)
 
   function answerConfirmation(isConfirmed: boolean) {
@@ -63,12 +88,7 @@ export function JobActions() {
           />
         )}
         {isRunningPhase(job?.phase) ? (
-          <Button
-            variant="dangerOutline"
-            icon={XIcon}
-            label={t('job.actions.cancel')}
-            isDisabled={!isCurrent}
-            isLoading={pendingRequest === 'cancel'}
+          <CancelButton
             onPress={job?.phase === 'runRunning' ? () => setIsConfirmingCancel(true) : cancelJob}
           />
         ) : (

@@ -9,13 +9,20 @@ import { InlineError } from '../ui/InlineError'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
 
-type Props = { inputRef: Ref<TextInput> }
+export type AddressDraft = { addressText: string; portText: string }
 
-export function AddressForm({ inputRef }: Props) {
+type Props = {
+  inputRef: Ref<TextInput>
+  draft: AddressDraft
+  onChangeDraft: (draft: AddressDraft) => void
+}
+
+export const EMPTY_ADDRESS_DRAFT: AddressDraft = { addressText: '', portText: String(DEFAULT_PORT) }
+
+export function AddressForm({ inputRef, draft, onChangeDraft }: Props) {
   const { t } = useTranslation()
   const { step, startPairing } = useAppStore('pairing', (state) => state)
-  const [addressText, setAddressText] = useState('')
-  const [portText, setPortText] = useState(String(DEFAULT_PORT))
+  const { addressText, portText } = draft
   const [isSubmitted, setIsSubmitted] = useState(false)
 
   const result = parseHostEndpoint(addressText, portText)
@@ -38,7 +45,7 @@ export function AddressForm({ inputRef }: Props) {
         keyboardType={Platform.select({ ios: 'numbers-and-punctuation', default: 'url' })}
         autoCapitalize="none"
         returnKeyType="go"
-        onChangeText={setAddressText}
+        onChangeText={(text) => onChangeDraft({ ...draft, addressText: text })}
         onSubmitEditing={submitAddress}
       />
       <TextField
@@ -47,7 +54,7 @@ export function AddressForm({ inputRef }: Props) {
         value={portText}
         error={errors?.portError && t(`pairing.manual.portErrors.${errors.portError}`)}
         keyboardType="number-pad"
-        onChangeText={setPortText}
+        onChangeText={(text) => onChangeDraft({ ...draft, portText: text })}
         onSubmitEditing={submitAddress}
       />
       {step.name === 'failed' && !errors && (

@@ -1,11 +1,11 @@
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TextInput } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
 import { useAppNavigation } from '../../navigation/routes'
 import type { PairingStep } from '../../stores/pairingStore'
 import { Sheet, type SheetHandle } from '../ui/Sheet'
-import { AddressForm } from './AddressForm'
+import { AddressForm, EMPTY_ADDRESS_DRAFT } from './AddressForm'
 import { PairingStepView } from './PairingStepView'
 
 type Props = { hasAddressForm: boolean; onClose: () => void }
@@ -18,20 +18,29 @@ function isBeforeHostReply(step: PairingStep): boolean {
   )
 }
 
+/** Open while a pairing is in progress, or while `hasAddressForm` is set. */
 export function PairingSheet({ hasAddressForm, onClose }: Props) {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const sheetRef = useRef<SheetHandle>(null)
   const inputRef = useRef<TextInput>(null)
-  const { step, hostName } = useAppStore('pairing', (state) => state)
+  const { step, hostName, closePairing } = useAppStore('pairing', (state) => state)
+  // Kept here, so that it survives closing the sheet.
+  const [draft, setDraft] = useState(EMPTY_ADDRESS_DRAFT)
 
   // The form stays until a host answers, so that a mistyped address can be corrected.
   const isFormShown = hasAddressForm && isBeforeHostReply(step)
 
   function closeSheet() {
-    if (step.name === 'paired') navigation.navigate('Motion')
+    if (step.name === 'paired') {
+      setDraft(EMPTY_ADDRESS_DRAFT)
+      navigation.navigate('Motion')
+    }
+    closePairing()
     onClose()
   }
+
+  if (step.name === 'idle' && !hasAddressForm) return null
 
   return (
     <Sheet
@@ -42,7 +51,7 @@ export function PairingSheet({ hasAddressForm, onClose }: Props) {
       onClose={closeSheet}
     >
       {isFormShown ? (
-        <AddressForm inputRef={inputRef} />
+        <AddressForm inputRef={inputRef} draft={draft} onChangeDraft={setDraft} />
       ) : (
         <PairingStepView
           inputRef={inputRef}

@@ -12,7 +12,7 @@ import { createTimer } from '../timer'
 import type { JobTracker, JobTrackerState } from './jobTracker'
 
 // A host on the LAN answers between the two taps of a double tap, so `pendingRequest` is no guard.
-const DOUBLE_TAP_INTERVAL_MS = 300
+export const DOUBLE_TAP_INTERVAL_MS = 300
 
 type BounceRequest = BounceKind | 'run' | 'cancel' | 'openExportDirectory'
 
