@@ -95,6 +95,23 @@ for (const [name, text, message] of [
   })
 }
 
+test('reads a 14-bit value with a thousands separator', async ({ page }) => {
+  await page.getByLabel('Pitch bend', { exact: true }).check()
+
+  await enterText(page, 'Output to', '12,000')
+
+  await expect(page.getByLabel('Output to')).toHaveValue('12000')
+})
+
+test('shows an edit in a second tab', async ({ page, desktop }) => {
+  const secondTab = await page.context().newPage()
+  await openConsole(secondTab, desktop, 'mappings')
+
+  await enterText(page, 'Label', 'Dynamics')
+
+  await expect(secondTab.getByRole('listitem', { name: 'Dynamics' })).toBeVisible()
+})
+
 test('blends in a weighted axis', async ({ page, desktop }) => {
   await page.getByRole('button', { name: 'Remove Y' }).click()
   await page.getByRole('button', { name: 'Blend in a movement' }).click()

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useDraft } from '../../hooks/useDraft'
-import { formatNumber, parseNumber } from '../../lib/numbers'
+import { formatNumber, parseGroupedNumber, parseNumber } from '../../lib/numbers'
 import type { FieldProps } from './Field'
 import { TextField } from './TextField'
 
@@ -17,9 +17,10 @@ type Props = FieldProps & {
 export function NumberField(props: Props) {
   const { value, min, max, isInteger, validateNumber, onCommit, ...fieldProps } = props
   const { t, i18n } = useTranslation()
+  const parseText = isInteger ? parseGroupedNumber : parseNumber
 
   function validateText(text: string) {
-    const number = parseNumber(text)
+    const number = parseText(text)
     if (Number.isNaN(number) || number < min || number > max) return t('fields.range', { min, max })
     if (isInteger && !Number.isInteger(number)) return t('fields.integer')
     return validateNumber?.(number)
@@ -28,7 +29,7 @@ export function NumberField(props: Props) {
   const { inputProps } = useDraft({
     value: formatNumber(value, i18n.language),
     validateText,
-    onCommit: (text) => onCommit(parseNumber(text)),
+    onCommit: (text) => onCommit(parseText(text)),
   })
   return <TextField {...fieldProps} {...inputProps} />
 }
