@@ -80,6 +80,16 @@ test('shows a job that a phone started', async ({ page, desktop }) => {
   await expect(page.getByRole('heading', { name: 'Preflight passed' })).toBeVisible()
 })
 
+test('counts every match of a routing search', async ({ page, desktop }) => {
+  desktop.bounceEngine.setScenario('largeTemplate')
+  await clickButtons(page, 'Preflight Main Presets')
+  await page.getByRole('button', { name: 'Routing Map' }).click()
+
+  await page.getByLabel('Search tracks').fill('violins')
+
+  await expect(page.getByText('134 of 2,000 tracks · Showing the first 100')).toBeVisible()
+})
+
 test('completes a real run after a passed preflight', async ({ page }) => {
   await clickButtons(page, 'Preflight Main Presets', 'Start real run')
 

@@ -16,7 +16,8 @@ export function RoutingMap({ routing: { entries, totalCount = entries.length } }
   const searchEntries = useMemo(() => createRoutingSearch(entries), [entries])
   if (entries.length === 0) return null
 
-  const rows = searchEntries(query).slice(0, MAX_ROW_COUNT)
+  const matches = searchEntries(query)
+  const rows = matches.slice(0, MAX_ROW_COUNT)
 
   return (
     <Disclosure
@@ -31,7 +32,9 @@ export function RoutingMap({ routing: { entries, totalCount = entries.length } }
           onChange={(event) => setQuery(event.target.value)}
         />
         <p role="status" className="type-detail text-textMuted">
-          {t('job.routing.matchCount', { matchCount: rows.length, count: totalCount })}
+          {t('job.routing.matchCount', { matchCount: matches.length, count: totalCount })}
+          {matches.length > MAX_ROW_COUNT &&
+            ` · ${t('bouncer.rowLimit', { rowCount: MAX_ROW_COUNT })}`}
         </p>
       </div>
       {rows.map(({ source, destination, outputName }, index) => (

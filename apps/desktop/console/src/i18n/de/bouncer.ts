@@ -5,6 +5,7 @@ export const bouncer: typeof english.bouncer = {
   subtitle: 'Für Bounces wird nur Ardour als DAW unterstützt.',
   noProjectTitle: 'Kein Projekt gewählt.',
   noProjectDescription: 'Wähle ein Ardour-Projekt. Bounces startest du dann hier oder am Handy.',
+  rowLimit: 'Die ersten {{rowCount}} werden angezeigt',
   openDirectory: 'Exportordner öffnen',
   openFailed: 'Der Ordner ließ sich nicht öffnen. Prüfe, ob es ihn gibt, oder wähle einen anderen.',
 }

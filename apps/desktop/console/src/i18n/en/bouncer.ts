@@ -4,6 +4,7 @@ export const bouncer = {
   noProjectTitle: 'No project chosen.',
   noProjectDescription:
     'Choose an Ardour project, then bounce its stems from here or from your phone.',
+  rowLimit: 'Showing the first {{rowCount}}',
   openDirectory: 'Open export folder',
   openFailed: 'The folder could not be opened. Check that it exists, or choose another.',
 }
