@@ -1,7 +1,7 @@
 import type { ArdourInstallation } from '@levare/desktop/src/bounce/ardour/installation'
 
 export type StandInOptions = {
-  /** What goes wrong, by round from 1. */
+  /** The injected fault of each round, from 1. */
   faults?: Record<number, 'stall' | 'crash' | 'truncation' | 'silence' | 'clipping'>
   /** The exporter writes its process id to this file. */
   pidFile?: string

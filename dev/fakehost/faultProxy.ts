@@ -9,12 +9,12 @@ const SOCKET_OPTIONS = { allowHalfOpen: true, noDelay: true }
 export function createFaultProxy(getServerPort: () => number) {
   const proxyServer = createServer(SOCKET_OPTIONS, acceptSocket)
   const sockets = new Set<Socket>()
-  const heldActions: (() => void)[] = []
+  const queuedActions: (() => void)[] = []
   let isLinkCut = false
   let protocolVersion = PROTOCOL_VERSION
 
-  function runWhenLinked(action: () => void) {
-    if (isLinkCut) heldActions.push(action)
+  function runOrQueueAction(action: () => void) {
+    if (isLinkCut) queuedActions.push(action)
     else action()
   }
 
@@ -39,14 +39,14 @@ export function createFaultProxy(getServerPort: () => number) {
     target: Socket,
     transformChunk = (chunk: Buffer) => chunk,
   ) {
-    source.on('data', (chunk) => runWhenLinked(() => target.write(transformChunk(chunk))))
-    source.on('end', () => runWhenLinked(() => target.end()))
-    source.on('close', () => runWhenLinked(() => target.destroySoon()))
+    source.on('data', (chunk) => runOrQueueAction(() => target.write(transformChunk(chunk))))
+    source.on('end', () => runOrQueueAction(() => target.end()))
+    source.on('close', () => runOrQueueAction(() => target.destroySoon()))
   }
 
   function acceptSocket(phoneSocket: Socket) {
     trackSocket(phoneSocket)
-    runWhenLinked(() => {
+    runOrQueueAction(() => {
       if (phoneSocket.destroyed) return
       const serverSocket = connect({
         ...SOCKET_OPTIONS,
@@ -71,7 +71,7 @@ export function createFaultProxy(getServerPort: () => number) {
     /** Delivers what stalled, in order, as TCP retransmission does. */
     restoreLink: () => {
       isLinkCut = false
-      heldActions.splice(0).forEach((action) => action())
+      queuedActions.splice(0).forEach((action) => action())
     },
     /** Sets `v` in every message from the host. */
     setProtocolVersion: (version: number) => {

@@ -60,10 +60,8 @@ export async function startFakeHost(options: Options) {
     hostName,
 
     midiMessages: midiRecorder.items,
-    subscribeToMidi: midiRecorder.subscribe,
     /** Data and control frames that passed the `seq` check, before coalescing. */
     motionFrames: frameRecorder.items,
-    subscribeToMotionFrames: frameRecorder.subscribe,
 
     bounceEngine,
     /** `restart` replaces the controller, so read this property at each use. */
@@ -71,8 +69,6 @@ export async function startFakeHost(options: Options) {
       return server.bounceController
     },
 
-    getPairingState: () => server.getPairingState(),
-    enablePairing: () => server.enablePairing(),
     getPairedPhones: () => server.getPairedPhones(),
     revokeAllTokens: () => server.getPairedPhones().forEach(({ id }) => server.revokePhone(id)),
 

@@ -27,7 +27,6 @@ type Options = {
   scenario?: BounceScenarioName
   /** 2 runs the script twice as fast. */
   speedFactor?: number
-  canOpenExportDirectory?: boolean
 }
 
 export type ScriptedEngine = BounceEngine & {
@@ -39,11 +38,8 @@ export type ScriptedEngine = BounceEngine & {
 
 /** A `BounceEngine` that follows a script on timers and touches no file. */
 export function createScriptedEngine(options: Options = {}): ScriptedEngine {
-  let {
-    scenario: scenarioName = 'default',
-    speedFactor = 1,
-    canOpenExportDirectory = true,
-  } = options
+  let { scenario: scenarioName = 'default', speedFactor = 1 } = options
+  let canOpenExportDirectory = true
 
   /** A `durationMs` of `Infinity` waits until `signal` is aborted. */
   function waitForDuration(durationMs: number, signal: AbortSignal): Promise<void> {
