@@ -1,5 +1,5 @@
 import { violins } from '@levare/desktop/src/articulation/testing/orchestraSets'
-import { pairTestPhone } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
 import { expect, openConsole, test } from './fixtures'
 
 test.beforeEach(async ({ page, desktop }) => {

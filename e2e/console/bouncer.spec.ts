@@ -1,5 +1,5 @@
 import path from 'node:path'
-import { pairTestPhone } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
 import type { Page } from '@playwright/test'
 import { createProjectFile, expect, openConsole, test } from './fixtures'
 

@@ -1,4 +1,4 @@
-import { pairTestPhone } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
 import { expect, lockPairing, openConsole, requestPairing, test } from './fixtures'
 
 test('opens on the pairing code while no phone is paired', async ({ page, desktop }) => {

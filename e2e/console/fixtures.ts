@@ -11,6 +11,8 @@ import { test as baseTest, type Page } from '@playwright/test'
 
 export { expect } from '@playwright/test'
 
+const PING_INTERVAL_MS = 2_000
+
 export const test = baseTest.extend<{ environment: DesktopEnvironment; desktop: TestDesktop }>({
   async environment({ page }, provide) {
     const environment = createDesktopEnvironment()
@@ -47,6 +49,10 @@ export function createProjectFile(
 export async function requestPairing(desktop: TestDesktop) {
   const phone = await connectTestPhone(desktop.port)
   await phone.sendRequest('pair', { deviceName: 'Mara’s iPhone' })
+
+  // The host's idle timeout would otherwise end the request during a slow test.
+  const timer = setInterval(() => phone.sendMessage('ping', { t: 0 }), PING_INTERVAL_MS)
+  void phone.closed.then(() => clearInterval(timer))
 }
 
 export async function lockPairing(desktop: TestDesktop) {

@@ -1,4 +1,5 @@
-import { pairTestPhone, type TestDesktop } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
+import type { TestDesktop } from '@levare/desktop/src/testing/testDesktop'
 import type { Page } from '@playwright/test'
 import { expect, getSavedMappings, openConsole, test } from './fixtures'
 

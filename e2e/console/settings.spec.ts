@@ -1,6 +1,6 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { createFakeMidiDriver } from '@levare/desktop/src/midi/testing/fakeMidiDriver'
-import { pairTestPhone } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
 import { expect, openConsole, test } from './fixtures'
 
 test('sends to the chosen MIDI output', async ({ page, desktop }) => {

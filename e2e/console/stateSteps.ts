@@ -1,6 +1,7 @@
 import type { english } from '@levare/desktop/console/src/i18n/en'
 import { horns, violins } from '@levare/desktop/src/articulation/testing/orchestraSets'
-import { pairTestPhone, type DesktopEnvironment } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
+import type { DesktopEnvironment } from '@levare/desktop/src/testing/testDesktop'
 import type { Page } from '@playwright/test'
 import { createProjectFile, openConsole } from './fixtures'
 

@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import { DEFAULT_PRESET } from '@levare/desktop/src/mapping/defaultPreset'
 import { createFakeMidiDriver } from '@levare/desktop/src/midi/testing/fakeMidiDriver'
-import { pairTestPhone } from '@levare/desktop/src/testing/testDesktop'
+import { pairTestPhone } from '@levare/desktop/src/testing/pairTestPhone'
 import { lockPairing, requestPairing } from './fixtures'
 import {
   clickButton,

@@ -1,6 +1,6 @@
 import { renameSync } from 'node:fs'
 import path from 'node:path'
-import { createTemporaryDirectory } from '@levare/desktop/src/bounce/testing/temporaryDirectory'
+import { createTemporaryDirectory } from '@levare/desktop/src/testing/temporaryDirectory'
 import { TONE_AMPLITUDE } from '@levare/dev/ardour/projectGenerator'
 import { findTones, measureTone } from './testing/audio'
 import {
@@ -53,7 +53,7 @@ it('plays the media of a project whose directory was renamed', async () => {
   expect(measureTone(stem, HORN.toneHz)).toBeCloseTo(TONE_AMPLITUDE, 3)
 })
 
-it('exports buses with awkward names, each with its own tone', async () => {
+it('exports buses with special characters in their names, each with its own tone', async () => {
   const names = ['Tom 12"', 'Brass/Low', '../x', '$(id)', '-o', 'Flöte']
   const tonesHz = [200, 300, 400, 500, 600, 700]
   const projectFile = await createSavedProject({

@@ -1,18 +1,18 @@
 import { execSync } from 'node:child_process'
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import {
   getDesktopCommand,
   readPairingDetails,
   startProcess,
 } from '@levare/desktop/src/testing/processes'
+import { createTemporaryDirectory } from '@levare/desktop/src/testing/temporaryDirectory'
 
 const HOST = { namespace: `levare-host-${process.pid}`, address: '10.77.0.1' }
 const PHONE = { namespace: `levare-phone-${process.pid}`, address: '10.77.0.2' }
 const RESOLVED_SERVICE_PATTERN = /^=.*;(?<address>[\d.]+);(?<port>\d+);(?<txt>.*)\n/m
 
-const dataDirectory = mkdtempSync(path.join(tmpdir(), 'levare-'))
+const dataDirectory = createTemporaryDirectory()
 const processes = []
 
 function startInNamespace({ namespace }, command) {
@@ -56,7 +56,6 @@ afterEach(() => Promise.all(processes.splice(0).map(({ stop }) => stop('SIGKILL'
 
 afterAll(() => {
   for (const { namespace } of [HOST, PHONE]) execSync(`ip netns delete ${namespace}`)
-  rmSync(dataDirectory, { recursive: true })
 })
 
 it.each(['0.0.0.0', HOST.address])('is found within 5 s when bound to %s', async (bindAddress) => {

@@ -1,7 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { readPairingDetails, startProcess } from '@levare/desktop/src/testing/processes'
+import { createTemporaryDirectory } from '@levare/desktop/src/testing/temporaryDirectory'
 import { createPairedApplication } from '@levare/dev/fakes/createPairedApplication'
 import { waitForState } from '@levare/dev/fakes/waitForState'
 import { buildJackLibrary } from './buildJackLibrary'
@@ -15,7 +14,7 @@ const JACK_ENVIRONMENT = {
   JACK_NO_AUDIO_RESERVATION: '1',
 }
 
-const directory = mkdtempSync(path.join(tmpdir(), 'levare-'))
+const directory = createTemporaryDirectory()
 const processes = []
 let phone
 
@@ -75,7 +74,6 @@ beforeAll(async () => {
 afterAll(async () => {
   phone?.application.dispose()
   for (const jackProcess of processes.toReversed()) await jackProcess.stop()
-  rmSync(directory, { recursive: true })
 })
 
 it('makes FluidSynth louder as the phone tilts to the right', async () => {

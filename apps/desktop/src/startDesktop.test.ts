@@ -2,7 +2,8 @@ import { writeFileSync } from 'node:fs'
 import { violins } from './articulation/testing/orchestraSets'
 import { DEFAULT_PRESET } from './mapping/defaultPreset'
 import { connectTestPhone } from './server/testing/testPhone'
-import { createDesktopEnvironment, pairTestPhone } from './testing/testDesktop'
+import { pairTestPhone } from './testing/pairTestPhone'
+import { createDesktopEnvironment } from './testing/testDesktop'
 
 let environment
 

@@ -1,20 +1,19 @@
-import { mkdirSync, mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { mkdirSync, symlinkSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { pathToFileURL } from 'node:url'
+import { createTemporaryDirectory } from '../testing/temporaryDirectory'
 import { listDirectory } from './listDirectory'
 
-let directory
+const directory = path.join(createTemporaryDirectory(), 'Film Cues')
 
 beforeAll(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'levare cues-'))
+  mkdirSync(directory)
   for (const name of ['Cue 10', 'Cue 2', '.cache']) mkdirSync(path.join(directory, name))
   for (const name of ['Reel.ardour', 'Reel.ardour.bak'])
     writeFileSync(path.join(directory, name), '')
   symlinkSync(path.join(directory, 'Cue 2'), path.join(directory, 'Link'))
   symlinkSync(path.join(directory, 'absent'), path.join(directory, 'Broken link'))
 })
-afterAll(() => rmSync(directory, { recursive: true }))
 
 it('lists projects, then visible directories in natural order', async () => {
   const { entries } = await listDirectory(directory)

@@ -1,6 +1,6 @@
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
+import { createTemporaryDirectory } from '../testing/temporaryDirectory'
 import { createSettingsStore } from './settingsStore'
 import version1 from './testing/settings-v1.json'
 
@@ -8,10 +8,9 @@ let directory
 let filePath
 
 beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'levare-'))
+  directory = createTemporaryDirectory()
   filePath = path.join(directory, 'settings.json')
 })
-afterEach(() => rmSync(directory, { recursive: true }))
 
 it('opens a version 1 file whole', () => {
   writeFileSync(filePath, JSON.stringify(version1))

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { createTemporaryDirectory } from '../testing/temporaryDirectory'
+import { createTemporaryDirectory } from '../../testing/temporaryDirectory'
 import { chooseInstallation, findInstallations } from './installation'
 
 function createInstallationRoot(luaTool: string) {

@@ -1,12 +1,12 @@
 import { renameSync, rmSync, utimesSync } from 'node:fs'
 import path from 'node:path'
 import { createTemplateSpec } from '@levare/dev/ardour/projectSpec'
-import { createTemporaryDirectory } from '../testing/temporaryDirectory'
+import { createTemporaryDirectory } from '../../testing/temporaryDirectory'
 import { createProjectFixture } from './testing/projectFixture'
 
 const MISSING_PLUGIN = { name: 'Sampler', uri: 'urn:example:sampler' }
 
-describe('a sound project', () => {
+describe('a valid project', () => {
   it('passes with its routing map and final names', async () => {
     const { runPreflight } = await createProjectFixture()
 
@@ -28,7 +28,7 @@ describe('a sound project', () => {
     expect((await runPreflight()).findings).toEqual([])
   })
 
-  it('is told first that only Ardour is supported', async () => {
+  it('has the Ardour-only notice as its first validation', async () => {
     const { runPreflight } = await createProjectFixture()
 
     const { validations } = await runPreflight()

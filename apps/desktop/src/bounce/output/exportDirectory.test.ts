@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import { createTemporaryDirectory } from '../testing/temporaryDirectory'
+import { createTemporaryDirectory } from '../../testing/temporaryDirectory'
 import { checkDiskSpace, checkExportDirectory, publishOutput } from './exportDirectory'
 
 it('accepts a directory that can be created, without creating it', async () => {

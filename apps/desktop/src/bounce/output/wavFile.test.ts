@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { encodeWav } from '@levare/dev/ardour/mediaFiles'
-import { createTemporaryDirectory } from '../testing/temporaryDirectory'
+import { createTemporaryDirectory } from '../../testing/temporaryDirectory'
 import { measureWavFile } from './wavFile'
 
 function writeTemporaryFile(content: Buffer) {
@@ -10,19 +10,19 @@ function writeTemporaryFile(content: Buffer) {
   return file
 }
 
-function encodeLateHit(bitDepth: number) {
+function encodeWavWithFinalPeak(bitDepth: number) {
   const getSample = (seconds: number) => (seconds > 9.9 ? -0.25 : 0)
   return encodeWav({ sampleRate: 48_000, frameCount: 480_000, bitDepth, getSample })
 }
 
 it.each([16, 24, 32])('finds a peak at the end of a %i-bit file', async (bitDepth) => {
-  const file = writeTemporaryFile(encodeLateHit(bitDepth))
+  const file = writeTemporaryFile(encodeWavWithFinalPeak(bitDepth))
 
   expect(await measureWavFile(file)).toEqual({ frameCount: 480_000, peak: expect.closeTo(0.25) })
 })
 
 it('rejects a file that is shorter than its header states', async () => {
-  const file = writeTemporaryFile(encodeLateHit(16).subarray(0, 1_000))
+  const file = writeTemporaryFile(encodeWavWithFinalPeak(16).subarray(0, 1_000))
 
   await expect(measureWavFile(file)).rejects.toThrow('ends before')
 })

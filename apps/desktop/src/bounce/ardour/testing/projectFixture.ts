@@ -7,7 +7,7 @@ import {
   type StandInOptions,
 } from '@levare/dev/ardour/standInInstallation'
 import { DEFAULT_BOUNCE_SETTINGS } from '../../bounceSettings'
-import { createTemporaryDirectory } from '../../testing/temporaryDirectory'
+import { createTemporaryDirectory } from '../../../testing/temporaryDirectory'
 import { runPreflight } from '../preflight'
 import { loadSession } from '../session/session'
 
