@@ -1,5 +1,6 @@
 import { createArticulationTracker } from './articulation/articulationTracker'
-import { createBounceController, type BounceEngine } from './bounce/bounceController'
+import { createBounceController } from './bounce/bounceController'
+import type { BounceEngine } from './bounce/bounceEngine'
 import type { BounceSettings } from './bounce/bounceSettings'
 import type { MidiDriver } from './midi/MidiDriver'
 import { createMidiPorts } from './midi/midiPorts'
@@ -51,8 +52,9 @@ export function createDesktopServices(dataDirectory: string, dependencies: Servi
   function updatePreferences(changes: Partial<Preferences>): Preferences {
     const preferences = { ...getPreferences(), ...changes }
     settingsStore.updateSettings({ preferences })
-    if (changes.presets || changes.activePresetId)
+    if (changes.presets || changes.activePresetId) {
       hostServer.setPreset(getActivePreset(preferences))
+    }
     if (changes.articulationSets) articulationTracker.replaceSets(changes.articulationSets)
     if (changes.midi) connectMidiPorts()
     return preferences

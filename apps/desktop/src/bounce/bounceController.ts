@@ -8,8 +8,6 @@ import type { BounceEngine, JobContext, PreparedRun } from './bounceEngine'
 import { describeError } from './englishText'
 import { createJobRecord, type BounceUpdate, type JobRecord } from './jobRecord'
 
-export type { BounceEngine, BounceUpdate }
-
 export type BounceController = {
   startPreflight: (kind: BounceKind) => HostPayload<'bounce.start'>
   startRun: (jobId: string) => HostPayload<'bounce.run'>

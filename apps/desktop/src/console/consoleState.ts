@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises'
 import { isDeepStrictEqual } from 'node:util'
-import type { BounceUpdate } from '../bounce/bounceController'
+import type { BounceUpdate } from '../bounce/jobRecord'
 import type { DesktopServices } from '../desktopServices'
 
 /** Polling keeps the console's cost off the motion path, whatever the phone's send rate. */

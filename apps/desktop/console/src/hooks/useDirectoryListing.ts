@@ -4,7 +4,7 @@ import { hostApi, trackRequest } from '../stores/consoleStore'
 
 /** After an error, `listing` remains the last directory that could be read. */
 export function useDirectoryListing(initialPath: string) {
-  const [pendingPath, openPath] = useState<string | null>(initialPath)
+  const [pendingPath, setPendingPath] = useState<string | null>(initialPath)
   const [pathText, setPathText] = useState(initialPath)
   const [listing, setListing] = useState<DirectoryListing>()
   const [error, setError] = useState<ListingError>()
@@ -15,7 +15,7 @@ export function useDirectoryListing(initialPath: string) {
     let isLatestRequest = true
     const request = hostApi.listDirectory.query(pendingPath).then((result) => {
       if (!isLatestRequest) return
-      openPath(null)
+      setPendingPath(null)
       if ('error' in result) return setError(result.error)
       setError(undefined)
       setListing(result)
@@ -27,5 +27,12 @@ export function useDirectoryListing(initialPath: string) {
     }
   }, [pendingPath])
 
-  return { listing, error, isLoading: pendingPath !== null, pathText, setPathText, openPath }
+  return {
+    listing,
+    error,
+    isLoading: pendingPath !== null,
+    pathText,
+    setPathText,
+    openPath: setPendingPath,
+  }
 }

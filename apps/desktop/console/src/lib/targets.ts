@@ -8,7 +8,7 @@ import { createIntegerRange } from './collections'
 
 export const MAX_CONTROLLERS = { cc: MAX_CONTROLLER, cc14: MAX_14_BIT_CONTROLLER }
 
-/** MIDI assigns no function to controllers 16 to 31, so a new mapping on one disturbs nothing. */
+/** MIDI assigns no function to controllers 16 to 31, so a new mapping on one has no side effect. */
 const FIRST_UNASSIGNED_CONTROLLER = 16
 
 export function createUnusedTarget(mappings: Mapping[]): Target {

@@ -4,7 +4,7 @@ import { waitForJobState, waitForPhaseEnd } from '../testing/jobView'
 import { createArdourEngine } from './ardourEngine'
 import { createProjectFixture } from './testing/projectFixture'
 
-// The job process runs at reduced priority, so other test workers can hold it up.
+// The job process runs at reduced priority, so other test workers can delay it.
 jest.setTimeout(120_000)
 
 let controller

@@ -31,7 +31,7 @@ export async function runExporter(options: Options): Promise<ExporterResult> {
   signal.throwIfAborted()
 
   const exporter = spawnExporter(options)
-  // A hung plug-in can block gentler signals, and the exporter has nothing worth saving.
+  // A hung plug-in can block SIGTERM, and the exporter has no state to save.
   const killExporter = () => exporter.kill('SIGKILL')
   signal.addEventListener('abort', killExporter)
 

@@ -29,7 +29,7 @@ describe('a successful run', () => {
     expect(listOutputs()).toEqual(['Cue_Brass.wav', 'Cue_Full Mix.wav', 'Cue_Strings.wav'])
   })
 
-  it('exports buses with awkward names under safe ones', async () => {
+  it('sanitizes special characters in bus names', async () => {
     const names = ['Tom 12"', 'Brass/Low', '../x', '$(id)', '-o', 'Flöte']
     const { runExport, listOutputs } = await createRunFixture(
       { tracks: [{ name: 'Sampler', outputs: names }], buses: names.map((name) => ({ name })) },
@@ -71,7 +71,7 @@ describe('a successful run', () => {
     ])
   })
 
-  it('is not disturbed by a save in mid-run', async () => {
+  it('completes although the project is saved during it', async () => {
     const { runExport, context, editProject, listOutputs } = await createRunFixture()
     context.reportProgress.mockImplementationOnce(() => editProject((text) => `${text}\n`))
 

@@ -13,7 +13,7 @@ function loadSnapshot(spec, roundName: string) {
   return loadSessionText(renderSnapshot(session, round))
 }
 
-it('leaves no trace of the routes of other stems', () => {
+it('removes the routes of other stems with their connections', () => {
   const snapshot = loadSnapshot({}, 'Brass')
 
   expect(getNames(snapshot.routes)).toEqual(['Brass', 'Horn', 'Master'])

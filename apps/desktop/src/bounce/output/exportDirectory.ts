@@ -40,7 +40,7 @@ export function assertOutputsAbsent(directory: string, fileNames: string[]) {
   if (fileName) throw new BounceError({ code: 'outputExists', params: { fileName } })
 }
 
-/** Renames `temporaryFile` to `fileName` in `directory`, unless that name is taken. */
+/** Renames `temporaryFile` to `fileName` in `directory`, unless that file exists. */
 export async function publishOutput(temporaryFile: string, directory: string, fileName: string) {
   assertOutputsAbsent(directory, [fileName])
   // `rename` replaces its target, so the name is reserved by an exclusive create first. A hard

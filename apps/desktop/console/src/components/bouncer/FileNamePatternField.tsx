@@ -15,8 +15,8 @@ export function FileNamePatternField({ pattern, projectName, onCommit }: Props) 
   const { t, i18n } = useTranslation()
 
   function validateText(text: string) {
-    const problem = validateFileNamePattern(text)
-    return problem && translateBounceMessage(i18n, problem)
+    const patternError = validateFileNamePattern(text)
+    return patternError && translateBounceMessage(i18n, patternError)
   }
 
   const { inputProps, commitText } = useDraft({ value: pattern, validateText, onCommit })

@@ -13,16 +13,16 @@ export function ValidationList({ job: { phase } }: Props) {
   const validations = useHostState((state) => state.validations)
   if (validations.length === 0) return null
 
-  const needsAttention =
+  const isInitiallyOpen =
     phase !== 'runRunning' && validations.some(({ status }) => status !== 'pass')
 
   return (
     <Disclosure
-      key={String(needsAttention)}
+      key={String(isInitiallyOpen)}
       icon={<StatusTile status={getOverallStatus(validations)} />}
       title={t('job.validations.title')}
       summary={summarizeValidations(t, validations)}
-      isInitiallyOpen={needsAttention}
+      isInitiallyOpen={isInitiallyOpen}
     >
       <ul className="divide-y-1 divide-divider">
         {sortValidations(validations).map((validation) => (

@@ -5,7 +5,7 @@ import { hostApi, trackRequest, useConsoleStore, useHostState } from '../../stor
 import { Notice } from '../ui/Notice'
 import { PathText } from '../ui/PathText'
 
-/** What needs attention on any page. A notice is omitted on the page that shows its subject. */
+/** The host's errors and requests, on every page. A notice is omitted on the page that shows its subject. */
 export function HostNotices() {
   const { t } = useTranslation()
   const navigate = useNavigate()

@@ -60,7 +60,7 @@ export function PresetBar({ presets, activePreset }: Props) {
         <PresetNameDialog
           title={t(`presets.${dialog}`)}
           initialName={dialog === 'duplicate' ? createUniqueName(activePreset.name, names) : ''}
-          takenNames={names}
+          existingNames={names}
           onSubmit={addPreset}
           onClose={closeDialog}
         />
@@ -69,7 +69,7 @@ export function PresetBar({ presets, activePreset }: Props) {
         <PresetNameDialog
           title={t('presets.rename')}
           initialName={activePreset.name}
-          takenNames={names.filter((name) => name !== activePreset.name)}
+          existingNames={names.filter((name) => name !== activePreset.name)}
           onSubmit={(name) =>
             updatePreferences({ presets: updateItem(presets, activePreset.id, { name }) })
           }

@@ -8,12 +8,12 @@ import { TextField } from '../ui/TextField'
 type Props = {
   title: string
   initialName: string
-  takenNames: string[]
+  existingNames: string[]
   onSubmit: (name: string) => void
   onClose: () => void
 }
 
-export function PresetNameDialog({ title, initialName, takenNames, onSubmit, onClose }: Props) {
+export function PresetNameDialog({ title, initialName, existingNames, onSubmit, onClose }: Props) {
   const { t } = useTranslation()
   const [{ text, error }, setDraft] = useState<{ text: string; error?: string }>({
     text: initialName,
@@ -22,7 +22,7 @@ export function PresetNameDialog({ title, initialName, takenNames, onSubmit, onC
   function submitName() {
     const name = text.trim()
     if (!name) return setDraft({ text, error: t('fields.nameRequired') })
-    if (takenNames.includes(name)) return setDraft({ text, error: t('presets.nameTaken') })
+    if (existingNames.includes(name)) return setDraft({ text, error: t('presets.nameTaken') })
     onSubmit(name)
     onClose()
   }

@@ -13,7 +13,7 @@ function MissingMidiSystem() {
   const { t } = useTranslation()
   const [hasChecked, setHasChecked] = useState(false)
 
-  function checkAgain() {
+  function rescanPorts() {
     setHasChecked(false)
     trackRequest(hostApi.connectMidiPorts.mutate().then(() => setHasChecked(true)))
   }
@@ -21,7 +21,7 @@ function MissingMidiSystem() {
   return (
     <EmptyState title={t('settings.noMidiTitle')} description={t('settings.noMidiDescription')}>
       <code className="command type-mono mb-2">sudo modprobe snd-seq</code>
-      <Button variant="primary" icon={RefreshCw} onClick={checkAgain}>
+      <Button variant="primary" icon={RefreshCw} onClick={rescanPorts}>
         {t('settings.checkAgain')}
       </Button>
       {hasChecked && <FieldError>{t('settings.stillNoMidi')}</FieldError>}

@@ -52,10 +52,13 @@ export function createSignalGraph(routes: Route[]): SignalGraph {
 }
 
 /** Returns `start` and everything reachable from it, nearest first. Cycles are allowed. */
-export function collectReachable<Item>(start: Item[], getNext: (item: Item) => Item[]): Set<Item> {
+export function collectReachable<Item>(
+  start: Item[],
+  getSuccessors: (item: Item) => Item[],
+): Set<Item> {
   const items = new Set(start)
   // Iterating a Set also visits the items that are added meanwhile.
-  for (const item of items) getNext(item).forEach((next) => items.add(next))
+  for (const item of items) getSuccessors(item).forEach((next) => items.add(next))
   return items
 }
 
