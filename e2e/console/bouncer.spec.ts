@@ -77,7 +77,7 @@ test('shows a job that a phone started', async ({ page, desktop }) => {
 
   await phone.sendRequest('bounce.start', { kind: 'mainPresets' })
 
-  await expect(page.getByRole('heading', { name: 'Preflight passed' })).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Passed with 1 warning' })).toBeVisible()
 })
 
 test('counts every match of a routing search', async ({ page, desktop }) => {
