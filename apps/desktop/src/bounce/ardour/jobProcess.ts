@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
+import { constants, getPriority, setPriority } from 'node:os'
 import path from 'node:path'
 import type { BounceMessage } from '@levare/shared/bounce-text'
 import { BounceError, type JobContext } from '../bounceEngine'
@@ -34,9 +35,12 @@ export async function runJobProcess(
   const child = fork(ENTRY_FILE, {
     execArgv: ['--require', require.resolve('tsx/cjs')],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    // Outside the terminal's process group, Ctrl+C cannot end the child before it has cleaned up.
-    detached: true,
   })
+  // A bounce yields the CPU to MIDI and to the open DAW. Set before the child starts its threads
+  // and Ardour, which inherit it. On Linux a detached child would have its own scheduling group.
+  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL)
+  if (child.pid !== undefined) setPriority(child.pid, priority)
+
   const closeChannel = () => {
     if (child.connected) child.disconnect()
   }

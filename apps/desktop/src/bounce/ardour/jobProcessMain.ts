@@ -1,5 +1,4 @@
 // The entry point of the process that `runJobProcess` starts.
-import { constants, getPriority, setPriority } from 'node:os'
 import { toBounceMessage, type JobContext } from '../bounceEngine'
 import type { JobEvent, JobTask } from './jobProcess'
 import { runPreflight } from './preflight'
@@ -26,11 +25,10 @@ async function runTask(task: JobTask): Promise<RunPlan | undefined> {
   await exportFiles(task.plan, context)
 }
 
-// Ardour's tools inherit the priority, so a bounce yields the CPU to MIDI and to the open DAW.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
-
-process.once('disconnect', () => abortController.abort())
-process.once('SIGTERM', () => abortController.abort())
+// Ctrl+C and a closed terminal reach this process too, and must not end it before its cleanup.
+for (const event of ['disconnect', 'SIGINT', 'SIGHUP', 'SIGTERM']) {
+  process.on(event, () => abortController.abort())
+}
 process.once('message', (task: JobTask) => {
   runTask(task).then(
     (plan) => sendEvent({ type: 'result', plan }),
