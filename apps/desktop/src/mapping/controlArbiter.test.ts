@@ -3,6 +3,7 @@ import {
   createCcMapping,
   createMapperFixture,
   createPitchBendMapping,
+  createPreset,
   PITCH_BEND_CENTER,
   sendPitches,
 } from './testing/mapperFixture'
@@ -158,4 +159,15 @@ describe('two phones', () => {
 
     expect(getSentValues().at(-1)).toBe(64)
   })
+})
+
+it('ramps to the level of a preset that is chosen while streaming', () => {
+  const { stream, arbiter, getSentValues } = createMapperFixture()
+  sendPitches(stream, [1])
+
+  arbiter.setPreset(createPreset([createCcMapping({ isInverted: true })]))
+  sendPitches(stream, [1])
+  jest.advanceTimersByTime(50)
+
+  expect(getSentValues().at(-1)).toBe(64)
 })

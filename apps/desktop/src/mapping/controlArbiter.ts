@@ -1,4 +1,5 @@
 import { isControlFrame, type MotionFrame, type MotionMode } from '@levare/shared/protocol'
+import type { Preset } from './mapping'
 import type { MotionMapper } from './motionMapper'
 import type { InvertedAxes } from './transferFunction'
 
@@ -10,6 +11,11 @@ export type MotionStream = {
   handleFrame: (frame: MotionFrame) => void
   /** Resets the outputs if this stream has control. The next data frame starts it again. */
   stop: () => void
+}
+
+/** Copies only for Combo, since a copy adds measurably to a frame's latency. */
+function getInputs({ sensor, ar }: MotionFrame) {
+  return sensor && ar ? { ...sensor, ...ar } : (sensor ?? ar ?? {})
 }
 
 /** Gives `mapper` to the stream that started or resumed last. */
@@ -57,7 +63,7 @@ export function createControlArbiter(mapper: MotionMapper) {
         mapper.setMode(frame.mode)
         if (isRampPending) mapper.startRamp()
         isRampPending = false
-        mapper.applyInputs({ ...frame.sensor, ...frame.ar }, invertedAxes)
+        mapper.applyInputs(getInputs(frame), invertedAxes)
       }
       frameTimer?.refresh()
     }
@@ -74,6 +80,11 @@ export function createControlArbiter(mapper: MotionMapper) {
 
   return {
     createStream,
+    /** Outputs ramp to the new preset's levels at the next frame. */
+    setPreset: (preset: Preset) => {
+      mapper.setPreset(preset)
+      isRampPending = true
+    },
     getControllingDeviceName: () => startedStreams.at(-1)?.deviceName ?? null,
   }
 }

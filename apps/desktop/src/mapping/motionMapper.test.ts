@@ -138,6 +138,17 @@ describe('active mappings', () => {
 })
 
 describe('setPreset', () => {
+  it('sends the reset value of a CC that is muted', () => {
+    const { stream, mapper, midiMessages } = createMapperFixture([
+      createCcMapping({ resetLevel: 0 }),
+    ])
+    sendPitches(stream, [1])
+
+    mapper.setPreset(createPreset([createCcMapping({ resetLevel: 0, isMuted: true })]))
+
+    expect(midiMessages.at(-1)).toEqual([0xb0, 1, 0])
+  })
+
   it('applies from the next frame', () => {
     const { stream, mapper, midiMessages } = createMapperFixture()
     sendPitches(stream, [1])

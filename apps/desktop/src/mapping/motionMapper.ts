@@ -58,9 +58,9 @@ export function createMotionMapper({ preset, midiOutput, onChange }: Options) {
 
   function updateActiveMappings() {
     const nextMappings = selectActiveMappings(preset, mode)
-    // A pitch bend that is no longer driven would leave the instrument out of tune.
+    // A target that is no longer driven is reset. Solo exempts CCs, which MIDI learn would pick up.
     activeMappings
-      .filter(({ target }) => target.type === 'pitchBend')
+      .filter(({ target }) => target.type === 'pitchBend' || preset.soloMappingId === null)
       .filter((mapping) => !nextMappings.some((other) => hasSameTarget(mapping, other)))
       .forEach(resetMapping)
     activeMappings = nextMappings

@@ -14,7 +14,9 @@ export type InvertedAxes = Partial<Record<Axis, boolean>>
 
 /** The weighted sum in which an absent axis counts as 0. Calibration records this value. */
 export function sumSource(source: SourceTerm[], values: AxisValues): number {
-  return source.reduce((sum, { axis, weight }) => sum + weight * (values[axis] ?? 0), 0)
+  let sum = 0
+  for (const { axis, weight } of source) sum += weight * (values[axis] ?? 0)
+  return sum
 }
 
 /**
@@ -26,10 +28,15 @@ export function computeInput(
   values: AxisValues,
   invertedAxes: InvertedAxes,
 ): number {
-  const sum = sumSource(source, values)
-  const invertedTerms = source.filter(({ axis }) => invertedAxes[axis] && axis in values)
-  if (invertedTerms.length === 0) return sum
-  return sum - 2 * sumSource(invertedTerms, values) + inputRange.min + inputRange.max
+  let sum = 0
+  let mirrorOffset = 0
+  for (const { axis, weight } of source) {
+    const value = values[axis]
+    if (value === undefined) continue
+    if (invertedAxes[axis]) mirrorOffset = inputRange.min + inputRange.max
+    sum += invertedAxes[axis] ? -weight * value : weight * value
+  }
+  return sum + mirrorOffset
 }
 
 function normalizeInput({ min, max }: Mapping['inputRange'], input: number): number {

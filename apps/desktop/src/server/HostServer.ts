@@ -38,7 +38,6 @@ export type HostServer = {
   enablePairing: () => void
 
   getPairedPhones: () => PairedPhone[]
-  subscribeToPairedPhones: (listener: (phones: PairedPhone[]) => void) => () => void
   /** Deletes the phone's token and disconnects it. */
   revokePhone: (deviceId: string) => void
 

@@ -1,7 +1,7 @@
 import { inspect } from 'node:util'
 import { createSensorFrame } from '../mapping/testing/frames'
 import { closeReasons } from './closeReasons'
-import { startServerFixture } from './testing/serverFixture'
+import { startServerFixture, waitForDisconnection } from './testing/serverFixture'
 
 afterEach(() => jest.restoreAllMocks())
 
@@ -123,9 +123,9 @@ describe('a paired phone', () => {
     const phone = await connectPairedPhone()
 
     phone.socket.close()
-    const nextPhones = await new Promise(server.subscribeToPairedPhones)
+    await waitForDisconnection(server)
 
-    expect(nextPhones).toMatchObject([{ isConnected: false }])
+    expect(server.getPairedPhones()).toMatchObject([{ isConnected: false }])
   })
 
   it('loses its older connection when it authenticates again', async () => {

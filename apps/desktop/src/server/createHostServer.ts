@@ -1,5 +1,4 @@
 import { encodeMessage, type HostMessage, type PerformanceInfo } from '@levare/shared/protocol'
-import { createStore } from 'zustand/vanilla'
 import { createControlArbiter } from '../mapping/controlArbiter'
 import { createMotionMapper } from '../mapping/motionMapper'
 import { createDeviceRegistry } from '../pairing/deviceRegistry'
@@ -21,7 +20,6 @@ export function createHostServer(options: HostServerOptions): HostServer {
     deviceRegistry,
     generatePairingCode: options.generatePairingCode,
   })
-  const pairedPhonesStore = createStore(() => ({ phones: getPairedPhones() }))
   const performancePublisher = createPerformancePublisher({
     getInfo: getPerformanceInfo,
     sendInfo: (payload) => sessionPool.broadcastMessage({ type: 'perf', payload }),
@@ -48,10 +46,6 @@ export function createHostServer(options: HostServerOptions): HostServer {
     }))
   }
 
-  function publishPairedPhones() {
-    pairedPhonesStore.setState({ phones: getPairedPhones() })
-  }
-
   function handleAuthenticated(session: PhoneSession) {
     for (const other of sessionPool.findSessions(session.getDeviceId())) {
       if (other !== session) other.close(closeReasons.replaced)
@@ -61,12 +55,6 @@ export function createHostServer(options: HostServerOptions): HostServer {
       ...bounceController.getSnapshot(),
     ]
     snapshot.forEach((message) => session.sendText(encodeMessage(message)))
-    publishPairedPhones()
-  }
-
-  function handleSessionClose(session: PhoneSession) {
-    sessionPool.removeSession(session)
-    if (session.getDeviceId()) publishPairedPhones()
   }
 
   function acceptSocket(socket: UpgradedSocket) {
@@ -75,9 +63,8 @@ export function createHostServer(options: HostServerOptions): HostServer {
       pairingService,
       deviceRegistry,
       createMotionStream: arbiter.createStream,
-      onPaired: publishPairedPhones,
       onAuthenticated: handleAuthenticated,
-      onClose: handleSessionClose,
+      onClose: sessionPool.removeSession,
     })
     if (sessionPool.freeSlot()) sessionPool.addSession(session)
     else session.close(closeReasons.connectionCount)
@@ -86,7 +73,6 @@ export function createHostServer(options: HostServerOptions): HostServer {
   function revokePhone(deviceId: string) {
     deviceRegistry.removeDevice(deviceId)
     sessionPool.findSessions(deviceId).forEach((session) => session.close(closeReasons.revoked))
-    publishPairedPhones()
   }
 
   async function close() {
@@ -105,10 +91,8 @@ export function createHostServer(options: HostServerOptions): HostServer {
     subscribeToPairing: pairingService.subscribe,
     enablePairing: pairingService.enablePairing,
     getPairedPhones,
-    subscribeToPairedPhones: (listener) =>
-      pairedPhonesStore.subscribe(({ phones }) => listener(phones)),
     revokePhone,
-    setPreset: mapper.setPreset,
+    setPreset: arbiter.setPreset,
     getMotionSnapshot: () => ({
       ...mapper.getSnapshot(),
       deviceName: arbiter.getControllingDeviceName(),

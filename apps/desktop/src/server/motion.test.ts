@@ -6,7 +6,7 @@ import {
   createPreset,
   PITCH_BEND_CENTER,
 } from '../mapping/testing/mapperFixture'
-import { startServerFixture } from './testing/serverFixture'
+import { startServerFixture, waitForDisconnection } from './testing/serverFixture'
 
 async function startMotionFixture(mapping = createCcMapping()) {
   const fixture = await startServerFixture({ preset: createPreset([mapping]) })
@@ -89,7 +89,7 @@ it('centers pitch bend when the phone disconnects', async () => {
   await phone.sendFrames(createSensorFrame({ pitch: 1 }))
 
   phone.socket.terminate()
-  await new Promise(server.subscribeToPairedPhones)
+  await waitForDisconnection(server)
 
   expect(midiMessages.at(-1)).toEqual(PITCH_BEND_CENTER)
 })

@@ -32,7 +32,6 @@ type Options = Pick<
   pairingService: PairingService
   deviceRegistry: DeviceRegistry
   createMotionStream: (deviceName: string) => MotionStream
-  onPaired: () => void
   onAuthenticated: (session: PhoneSession) => void
   onClose: (session: PhoneSession) => void
 }
@@ -81,9 +80,7 @@ export function createPhoneSession(socket: UpgradedSocket, options: Options): Ph
   }
 
   function handlePair(request: PhonePayload<'pair'>) {
-    const reply = pairingService.handleRequest(request, connection)
-    sendMessage({ type: 'pair', payload: reply })
-    if (reply.ok && reply.token) options.onPaired()
+    sendMessage({ type: 'pair', payload: pairingService.handleRequest(request, connection) })
   }
 
   function handleMotion(frame: MotionFrame, hasArrivedAlone: boolean) {

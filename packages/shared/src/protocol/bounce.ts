@@ -62,7 +62,7 @@ export const bounceRoutingSchema = z.object({
   jobId: z.string(),
   entries: z.array(routingEntrySchema),
   outputs: z.array(outputPreviewSchema),
-  /** Present when `entries` was truncated to `limits.maxRoutingEntries`. */
+  /** Present when `entries` was truncated to the row limit or the message size limit. */
   totalCount: z.int().nonnegative().optional(),
 })
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { createScriptedEngine } from '@levare/dev/fakehost/bounce/scriptedEngine'
 import { FAKE_PAIRING_CODE } from '@levare/dev/fakehost/fakeHostIdentity'
 import { createFakeArticulationSource, createFakeServer } from '@levare/dev/fakehost/fakeServer'
@@ -45,4 +46,8 @@ export async function startServerFixture(options = {}) {
     connectPhone,
     connectPairedPhone,
   }
+}
+
+export async function waitForDisconnection(server) {
+  while (server.getPairedPhones().some(({ isConnected }) => isConnected)) await setImmediate()
 }

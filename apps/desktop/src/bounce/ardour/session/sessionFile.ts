@@ -35,12 +35,20 @@ export async function readSessionFile(file: string): Promise<SessionFile> {
   return { path: file, text, savedAt: stats.mtime, ardourVersion }
 }
 
+/**
+ * Cue slots hold about half of a project's attributes, and no check reads them. Spaces take their
+ * place, so that every other element keeps its indexes.
+ */
+function blankCueSlots(text: string): string {
+  return text.replace(/<Trigger [^<>]*\/>/g, (cueSlot) => ' '.repeat(cueSlot.length))
+}
+
 /** Returns the `Session` element. */
 export function parseSessionFile(file: Pick<SessionFile, 'path' | 'text'>): XmlElement {
   const params = { fileName: path.basename(file.path) }
   let document: XmlElement
   try {
-    document = parseXml(file.text)
+    document = parseXml(blankCueSlots(file.text))
   } catch (cause) {
     const isSession = file.text === '' || /<Session\s/.test(file.text)
     throw new BounceError(
