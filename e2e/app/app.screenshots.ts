@@ -12,13 +12,14 @@ const VARIANTS: Record<string, Variant> = {
     language: 'de',
     hasLargeText: true,
   },
+  '430-dark-en': { model: 'largePhone', colorScheme: 'dark', language: 'en' },
   '320-light-de': { model: 'smallPhone', colorScheme: 'light', language: 'de' },
   '320-dark-en': { model: 'smallPhone', colorScheme: 'dark', language: 'en' },
   'tablet-light-en': { model: 'tablet', colorScheme: 'light', language: 'en' },
   'tablet-dark-de': { model: 'tabletPortrait', colorScheme: 'dark', language: 'de' },
 }
 
-const COLUMN_COUNTS = { smallPhone: 6, phone: 6, tablet: 3, tabletPortrait: 5 }
+const COLUMN_COUNTS = { smallPhone: 6, phone: 6, largePhone: 6, tablet: 3, tabletPortrait: 5 }
 const ROWS_PER_SHEET = 2
 
 for (const [screenName, states] of Object.entries(statesByScreen)) {

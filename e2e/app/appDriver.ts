@@ -50,6 +50,13 @@ export function createAppDriver(page: Page, host: FakeHost) {
     await pressButton('Preflight Main Presets')
   }
 
+  /** Keeps the button scrolled into view through later resizes. */
+  async function pinButton(name: string | RegExp) {
+    await getButton(name).evaluate((element) =>
+      setInterval(() => element.scrollIntoView({ block: 'center' }), 50),
+    )
+  }
+
   async function cutLink() {
     host.cutLink()
     await expect(async () => {
@@ -71,6 +78,7 @@ export function createAppDriver(page: Page, host: FakeHost) {
     pairHost,
     openBouncer,
     startPreflight,
+    pinButton,
     cutLink,
     close: () => Promise.all([page.close(), host.close()]),
   }

@@ -1,5 +1,5 @@
 import { deviceModels } from '@levare/dev/preview/deviceModels'
-import { DEFAULT_MAX_TEXT_SCALE, maxTextScales, textVariants } from '@levare/shared/theme'
+import { expect } from '@playwright/test'
 import type { AppDriver } from './appDriver'
 
 export type Variant = {
@@ -12,30 +12,18 @@ export type Variant = {
 /** Long enough for a layout pass and the sheet's transition. */
 const SETTLING_TIME_MS = 550
 
-/** The browser has no system text scale, so this overrides the renderer's font size rules with 200 %. */
-function setLargeText(app: AppDriver, hasLargeText: boolean) {
-  const declarationsBySize = Object.fromEntries(
-    Object.entries(textVariants).map(([name, { fontSize, lineHeight }]) => {
-      const scale = maxTextScales[name] ?? DEFAULT_MAX_TEXT_SCALE
-      return [
-        `${fontSize}px`,
-        `font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important`,
-      ]
-    }),
-  )
-
-  return app.page.evaluate(
-    (declarations) => {
-      const overrides = new CSSStyleSheet()
-      for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-        const declaration =
-          rule.selectorText?.startsWith('.r-') && declarations[rule.style.fontSize]
-        if (declaration) overrides.insertRule(`${rule.selectorText} { ${declaration} }`)
-      }
-      document.adoptedStyleSheets = [overrides]
-    },
-    hasLargeText ? declarationsBySize : {},
-  )
+/** Chromium drops the change event if a render reads the media query first, so this repeats the switch. */
+async function setColorScheme({ page }: AppDriver, colorScheme: Variant['colorScheme']) {
+  const expectedColor = colorScheme === 'dark' ? 'rgb(18, 16, 13)' : 'rgb(244, 239, 223)'
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme })
+    await expect(page.locator('#root > div'))
+      .toHaveCSS('background-color', expectedColor, { timeout: 1_000 })
+      .catch(async (error) => {
+        await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' })
+        throw error
+      })
+  }).toPass()
 }
 
 export async function applyVariant(
@@ -43,12 +31,12 @@ export async function applyVariant(
   { model, colorScheme, language, hasLargeText = false }: Variant,
 ) {
   const { width, height } = deviceModels[model]
+  await setColorScheme(app, colorScheme)
   await app.page.setViewportSize({ width, height })
-  await app.page.emulateMedia({ colorScheme })
   await app.controlPreview(
     ({ application }, tag) => void application.i18n.changeLanguage(tag),
     language,
   )
-  await setLargeText(app, hasLargeText)
+  await app.controlPreview(({ setTextScale }, scale) => setTextScale(scale), hasLargeText ? 2 : 1)
   await app.page.waitForTimeout(SETTLING_TIME_MS)
 }

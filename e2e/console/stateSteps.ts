@@ -49,7 +49,7 @@ export function openBouncer(context: Context) {
 export async function startPreflight(context: Context, scenario, expectedText = '.wav') {
   const { bounceEngine } = await openBouncer(context)
   bounceEngine.setScenario(scenario)
-  await clickButton(context, 'Preflight Main Presets')
+  await clickButton(context, context.text.job.actions.mainPresets)
   await context.page.getByRole('listitem').getByText(expectedText).first().waitFor()
 }
 

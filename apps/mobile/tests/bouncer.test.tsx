@@ -105,7 +105,7 @@ it('reports that the export directory could not be opened', async () => {
 
   await pressButton('Open export folder on Mac')
 
-  expect(await findText(/^The Mac couldn’t open it/)).toBeOnTheScreen()
+  expect(await findText(/^Levare Desktop couldn’t open it/)).toBeOnTheScreen()
 })
 
 it('does not take the second tap on "Start real run" for Cancel', async () => {
@@ -170,7 +170,7 @@ describe('during a real run', () => {
     await advanceRounds(1)
 
     expect(screen.getByText('Round 2 of 4')).toBeOnTheScreen()
-    expect(screen.getByText('Out of date')).toBeOnTheScreen()
+    expect(screen.getByText('Status out of date')).toBeOnTheScreen()
     expect(getButton('Cancel')).toBeDisabled()
   })
 

@@ -99,7 +99,7 @@ it('makes a host the favorite through its screen reader action', async () => {
 it('offers the system settings when local network access is denied', async () => {
   const { device } = await launchApp(({ hostDiscovery }) => hostDiscovery.setError('denied'))
 
-  await pressButton('Open Settings')
+  await pressButton('Open system settings')
 
   expect(device.permissions.getSettingsOpenCount()).toBe(1)
 })

@@ -9,6 +9,7 @@ import { createFakeDeviceServices } from '../../fakes/createFakeDeviceServices'
 import '../fonts.css'
 import './phone.css'
 import { SimulatedSafeArea } from './SimulatedSafeArea'
+import { setTextScale } from './textScale'
 
 // Detaches inactive screens, which is the default on a phone.
 enableScreens()
@@ -27,7 +28,7 @@ device.motionSensor.setAutoMoving(true)
 device.arTracker.setAutoMoving(true)
 
 const application = createApplication(device)
-window.preview = { device, application }
+window.preview = { device, application, setTextScale }
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <SimulatedSafeArea hasInsets={parameters.has('insets')}>

@@ -1,7 +1,11 @@
 import type { Application } from '@levare/mobile/src/application/Application'
 import type { FakeDeviceServices } from '../../fakes/createFakeDeviceServices'
 
-export type PreviewHandle = { device: FakeDeviceServices; application: Application }
+export type PreviewHandle = {
+  device: FakeDeviceServices
+  application: Application
+  setTextScale: (scale: number) => void
+}
 
 declare global {
   interface Window {

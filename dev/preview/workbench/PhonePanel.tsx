@@ -2,7 +2,7 @@ import type { PermissionName, PermissionStatus } from '@levare/mobile/src/device
 import type { FakeDeviceServices } from '../../fakes/createFakeDeviceServices'
 import { CheckboxControl, Panel, SelectControl } from './controls'
 
-type Props = { device: FakeDeviceServices }
+type Props = { device: FakeDeviceServices; onChangeTextScale: (scale: number) => void }
 
 const PERMISSION_OPTIONS = {
   'Not asked': 'undetermined',
@@ -10,7 +10,7 @@ const PERMISSION_OPTIONS = {
   Denied: 'denied',
 } as const
 
-export function PhonePanel({ device }: Props) {
+export function PhonePanel({ device, onChangeTextScale }: Props) {
   const { appState, arTracker, hostDiscovery, permissions } = device
 
   /** The app rereads system settings when it becomes active, as after a visit to Settings. */
@@ -44,6 +44,11 @@ export function PhonePanel({ device }: Props) {
         label="AR tracking"
         options={{ Normal: 'normal', Limited: 'limited', None: 'none' }}
         onChange={arTracker.setTracking}
+      />
+      <SelectControl
+        label="Text size"
+        options={{ '100 %': 1, '150 %': 1.5, '200 %': 2 }}
+        onChange={onChangeTextScale}
       />
       <CheckboxControl
         label="AR supported"

@@ -37,7 +37,7 @@ export function Workbench() {
         {preview && (
           <div className="panels">
             <MovementPanel device={preview.device} />
-            <PhonePanel device={preview.device} />
+            <PhonePanel device={preview.device} onChangeTextScale={preview.setTextScale} />
             <HostPanels />
             <NotificationsPanel device={preview.device} />
           </div>

@@ -45,7 +45,7 @@ export const bouncerStates: AppStates = {
     await app.pressButton('Cancel run')
     await app.expectText('Run a preflight to start again')
   },
-  'host error': (app) => runBounce(app, 'runError', 'The bounce stopped'),
+  'host error': (app) => runBounce(app, 'runError', 'Bounce failed'),
   interrupted: async (app) => {
     await stallRun(app)
     await app.host.restart()
@@ -79,13 +79,13 @@ export const bouncerStates: AppStates = {
   'export directory opened': async (app) => {
     await app.openBouncer()
     await app.pressButton('Open export folder on Mac')
-    await app.expectText('Opened on the Mac')
+    await app.pinButton(/Opened on the Mac/)
   },
   'export directory failed': async (app) => {
     app.host.bounceEngine.setCanOpenExportDirectory(false)
     await app.openBouncer()
     await app.pressButton('Open export folder on Mac')
-    await app.expectText('couldn’t open it')
+    await app.pinButton(/couldn’t open it/)
   },
   'long names': (app) => runPreflight(app, 'longNames', 'Passed with 1 warning'),
 }

@@ -6,7 +6,20 @@ import { pairingStates } from './pairing'
 import { routingStates } from './routing'
 import { settingsStates } from './settings'
 
-const errorStates: AppStates = {
+const generalStates: AppStates = {
+  launch: async ({ page }) => {
+    await page.addInitScript(() => {
+      let preview
+      Object.defineProperty(window, 'preview', {
+        get: () => preview,
+        set: (value) => {
+          preview = value
+          preview.application.ready = new Promise(() => {})
+        },
+      })
+    })
+    await page.reload()
+  },
   'update required': async (app) => {
     await app.pairHost()
     app.host.setProtocolVersion(2)
@@ -28,5 +41,5 @@ export const statesByScreen = {
   bouncer: bouncerStates,
   routing: routingStates,
   settings: settingsStates,
-  errors: errorStates,
+  general: generalStates,
 }

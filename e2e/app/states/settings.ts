@@ -3,9 +3,7 @@ import type { AppStates } from './AppStates'
 
 async function scrollToButton(app: AppDriver, name: string | RegExp) {
   await app.openTab('Settings')
-  await app
-    .getButton(name)
-    .evaluate((element) => setInterval(() => element.scrollIntoView({ block: 'center' }), 50))
+  await app.pinButton(name)
 }
 
 export const settingsStates: AppStates = {

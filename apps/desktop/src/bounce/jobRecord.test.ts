@@ -30,7 +30,7 @@ it('adds the English label and message to a validation', async () => {
   getTask().reportValidation({ id: 'mutedTracks', status: 'warn', code: 'tracksMuted', params })
 
   expect(updates[0].payload).toMatchObject({
-    label: 'No muted tracks',
+    label: 'Mute status',
     message: 'Tom 12" & Harp is muted and will be silent.',
   })
 })

@@ -60,11 +60,12 @@ export function TabButton({ tabName, isSelected, isInSidebar, onPress }: Props) 
     >
       <View>
         <Icon icon={TAB_ICONS[tabName]} color={color} size={24} />
-        {activity && <View style={styles.activityBadge} />}
+        {activity && !isInSidebar && <View style={[styles.activityBadge, styles.onIcon]} />}
       </View>
       <Text variant={isInSidebar ? 'control' : 'tabLabel'} color={color}>
         {label}
       </Text>
+      {activity && isInSidebar && <View style={[styles.activityBadge, styles.trailing]} />}
     </Pressable>
   )
 }
@@ -94,10 +95,11 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { opacity: 0.6 },
   activityBadge: {
     position: 'absolute',
-    top: -2,
-    right: -10,
-    width: 9,
-    height: 9,
-    backgroundColor: colors.danger,
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.primary,
   },
+  onIcon: { top: -2, right: -11 },
+  trailing: { right: spacing.md },
 }))

@@ -19,7 +19,7 @@ export function BouncerScreen() {
   const hasHost = useAppStore('connection', (state) => state.hostId !== null)
 
   return (
-    <Screen isWide={hasHost && hasTwoPanes}>
+    <Screen isWide={hasTwoPanes}>
       <ConnectionHeader title={t('common.tabs.Bouncer')} />
       <StorageNotice />
       {hasHost ? (

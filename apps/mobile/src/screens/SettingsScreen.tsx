@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { Pane, PaneRow } from '../components/layout/Panes'
 import { Screen } from '../components/layout/Screen'
 import { ScreenBody } from '../components/layout/ScreenBody'
 import { ScreenHeader } from '../components/layout/ScreenHeader'
@@ -8,21 +9,37 @@ import { GeneralSection } from '../components/settings/GeneralSection'
 import { HostsSection } from '../components/settings/HostsSection'
 import { InvertAxesSection } from '../components/settings/InvertAxesSection'
 import { MotionSection } from '../components/settings/MotionSection'
+import { useWindowClass } from '../hooks/useWindowClass'
 
 export function SettingsScreen() {
   const { t } = useTranslation()
+  const { hasTwoPanes } = useWindowClass()
+  const secondarySections = (
+    <>
+      <HostsSection />
+      <AboutSection />
+    </>
+  )
 
   return (
-    <Screen>
+    <Screen isWide={hasTwoPanes}>
       <ScreenHeader title={t('common.tabs.Settings')} />
       <StorageNotice />
-      <ScreenBody>
-        <MotionSection />
-        <InvertAxesSection />
-        <GeneralSection />
-        <HostsSection />
-        <AboutSection />
-      </ScreenBody>
+      <PaneRow>
+        <Pane>
+          <ScreenBody>
+            <MotionSection />
+            <InvertAxesSection />
+            <GeneralSection />
+            {!hasTwoPanes && secondarySections}
+          </ScreenBody>
+        </Pane>
+        {hasTwoPanes && (
+          <Pane>
+            <ScreenBody>{secondarySections}</ScreenBody>
+          </Pane>
+        )}
+      </PaneRow>
     </Screen>
   )
 }

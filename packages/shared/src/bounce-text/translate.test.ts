@@ -14,9 +14,9 @@ const UNKNOWN_KEYS = ['newCheck', '', '__proto__', 'constructor', 'translation:t
 
 describe('translateValidationLabel', () => {
   it('translates a known id', () => {
-    const label = translateValidationLabel(i18n, { id: 'diskSpace', label: 'Enough disk space' })
+    const label = translateValidationLabel(i18n, { id: 'diskSpace', label: 'Disk space' })
 
-    expect(label).toBe('Genug Speicherplatz')
+    expect(label).toBe('Speicherplatz')
   })
 
   it.each(UNKNOWN_KEYS)('returns the host’s label unchanged for the id %p', (id) => {

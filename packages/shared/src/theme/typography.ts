@@ -46,7 +46,7 @@ export type TextVariant = keyof typeof textVariants
 export const maxTextScales: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,
-  heading: 1.5,
+  heading: 1.65,
   controlLarge: 1.5,
   tabLabel: 1,
 }

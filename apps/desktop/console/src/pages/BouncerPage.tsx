@@ -20,6 +20,9 @@ export function BouncerPage() {
   const routing = useHostState((state) => state.routing)
   const [browsedSetting, setBrowsedSetting] = useState<PathSetting>()
 
+  // From the real run on, the files matter more than the validations.
+  const isPreflight = job?.phase.startsWith('preflight')
+
   function updateSettings(changes: Partial<BounceSettings>) {
     updatePreferences({ bounce: { ...settings, ...changes } })
   }
@@ -38,12 +41,13 @@ export function BouncerPage() {
         <IdleSummary onChooseProject={() => setBrowsedSetting('projectFile')} />
       )}
       <JobActions job={job} />
-      {job && <ValidationList job={job} />}
+      {job && isPreflight && <ValidationList job={job} />}
       {job && routing && <OutputList job={job} outputs={routing.outputs} />}
       <div className="flex flex-col gap-3 empty:hidden">
         {routing && <RoutingMap routing={routing} />}
         {settings.projectFile && <OpenExportDirectory key={job?.phase} />}
       </div>
+      {job && !isPreflight && <ValidationList job={job} />}
       {browsedSetting && (
         <PathDialog
           setting={browsedSetting}

@@ -1,46 +1,16 @@
-import { bounceKindSchema, isRunningPhase } from '@levare/shared/protocol'
-import { spacing } from '@levare/shared/theme'
+import { isRunningPhase } from '@levare/shared/protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
 import { DOUBLE_TAP_INTERVAL_MS } from '../../services/bounce/bounceRequests'
-import { canStartRun } from '../../stores/bounceStore'
 import { ScreenFooter } from '../layout/ScreenFooter'
 import { Button } from '../ui/Button'
 import { ConfirmationSheet } from '../ui/ConfirmationSheet'
-import { CircleAlertIcon, PlayIcon, XIcon } from '../ui/icons'
+import { CircleAlertIcon, XIcon } from '../ui/icons'
 import { Notice } from '../ui/Notice'
+import { PreflightButtons, RunButton } from './StartButtons'
 
-function StartActions() {
-  const { t } = useTranslation()
-  const bounce = useAppStore('bounce', (state) => state)
-
-  return (
-    <>
-      <View style={styles.preflightRow}>
-        {bounceKindSchema.options.map((kind) => (
-          <Button
-            key={kind}
-            label={t(`job.actions.${kind}`)}
-            isDisabled={!bounce.isCurrent}
-            isLoading={bounce.pendingRequest === kind}
-            onPress={() => bounce.startPreflight(kind)}
-            style={styles.preflightButton}
-          />
-        ))}
-      </View>
-      <Button
-        variant="primary"
-        icon={PlayIcon}
-        label={t('job.actions.run')}
-        isDisabled={!canStartRun(bounce)}
-        isLoading={bounce.pendingRequest === 'run'}
-        onPress={bounce.startRun}
-      />
-    </>
-  )
-}
+type Props = { hasPreflightButtons: boolean }
 
 function CancelButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation()
@@ -64,7 +34,7 @@ function CancelButton({ onPress }: { onPress: () => void }) {
   )
 }
 
-export function JobActions() {
+export function JobActions({ hasPreflightButtons }: Props) {
   const { t } = useTranslation()
   const { job, isCurrent, requestError, cancelJob, dismissRequestError } = useAppStore(
     'bounce',
@@ -84,7 +54,7 @@ export function JobActions() {
           <Notice
             icon={CircleAlertIcon}
             message={t(`bouncer.requestErrors.${requestError}`)}
-            action={{ label: t('common.dismiss'), onPress: dismissRequestError }}
+            action={{ label: t('common.dismiss'), icon: XIcon, onPress: dismissRequestError }}
           />
         )}
         {isRunningPhase(job?.phase) ? (
@@ -92,7 +62,10 @@ export function JobActions() {
             onPress={job?.phase === 'runRunning' ? () => setIsConfirmingCancel(true) : cancelJob}
           />
         ) : (
-          <StartActions />
+          <>
+            {hasPreflightButtons && <PreflightButtons />}
+            <RunButton />
+          </>
         )}
       </ScreenFooter>
       {isConfirmingCancel && (
@@ -105,8 +78,3 @@ export function JobActions() {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  preflightRow: { flexDirection: 'row', gap: spacing.sm },
-  preflightButton: { flexGrow: 1, flexShrink: 1 },
-})

@@ -1,3 +1,4 @@
+import { isRunningPhase } from '@levare/shared/protocol'
 import { useAppStore } from '../../hooks/useApplication'
 import { useWindowClass } from '../../hooks/useWindowClass'
 import { ConnectionNotice } from '../connection/ConnectionNotice'
@@ -5,30 +6,16 @@ import { Pane, PaneRow } from '../layout/Panes'
 import { ScreenBody } from '../layout/ScreenBody'
 import { BounceKindsSection } from './BounceKindsSection'
 import { JobActions } from './JobActions'
-import { JobLinks } from './JobLinks'
+import { JobResults } from './JobResults'
 import { JobSummary } from './JobSummary'
 import { NoJobSummary } from './NoJobSummary'
 import { NotificationsNotice } from './NotificationsNotice'
-import { OutputsSection } from './OutputsSection'
+import { PreflightButtons } from './StartButtons'
 import { ValidationsSection } from './ValidationsSection'
 
 export function JobPanes() {
-  const { hasSidebar, hasTwoPanes } = useWindowClass()
+  const { hasTwoPanes, hasLargeText } = useWindowClass()
   const job = useAppStore('bounce', (state) => state.job)
-
-  // After a run, opening the export directory is the next step, so it comes before the file list.
-  const isCompleted = job?.phase === 'completed'
-  const results = (
-    <>
-      {isCompleted && <JobLinks />}
-      {job ? (
-        <OutputsSection job={job} maxRowCount={hasSidebar ? 10 : 6} />
-      ) : (
-        <BounceKindsSection />
-      )}
-      {!isCompleted && <JobLinks />}
-    </>
-  )
 
   return (
     <PaneRow>
@@ -39,13 +26,18 @@ export function JobPanes() {
           {job ? <JobSummary job={job} /> : <NoJobSummary />}
           <NotificationsNotice />
           {job && <ValidationsSection phase={job.phase} />}
-          {!hasTwoPanes && results}
+          {/* With large text, pinning these too would leave no room for the result. */}
+          {hasLargeText && !isRunningPhase(job?.phase) && <PreflightButtons />}
+          {!job && <BounceKindsSection />}
+          {!hasTwoPanes && <JobResults job={job} />}
         </ScreenBody>
-        <JobActions />
+        <JobActions hasPreflightButtons={!hasLargeText} />
       </Pane>
       {hasTwoPanes && (
         <Pane>
-          <ScreenBody>{results}</ScreenBody>
+          <ScreenBody>
+            <JobResults job={job} />
+          </ScreenBody>
         </Pane>
       )}
     </PaneRow>

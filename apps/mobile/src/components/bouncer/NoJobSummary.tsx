@@ -20,7 +20,7 @@ export function NoJobSummary() {
   return (
     <BracketFrame color={FRAME_COLORS[reason]} style={styles.frame}>
       <Text variant="sectionLabel" color="textMuted">
-        {t('job.stages.none')}
+        {t(reason === 'interrupted' ? 'job.stages.last' : 'job.stages.none')}
       </Text>
       <Text role="heading" variant="heading">
         {t(`job.summary.${reason}`)}

@@ -1,4 +1,4 @@
-import { getOutputStatus } from '@levare/shared/job'
+import { addBreakOpportunities, getOutputStatus } from '@levare/shared/job'
 import type { BounceJob, OutputPreview } from '@levare/shared/protocol'
 import { useTranslation } from 'react-i18next'
 import { ListRow } from '../ui/ListRow'
@@ -15,7 +15,7 @@ export function OutputRow({ job, output }: Props) {
     <ListRow
       aria-label={`${output.fileName}, ${round}, ${t(`job.statuses.${status}`)}`}
       leading={<StatusTile status={status} />}
-      title={output.fileName}
+      title={addBreakOpportunities(output.fileName)}
       titleVariant="mono"
       value={round}
     />

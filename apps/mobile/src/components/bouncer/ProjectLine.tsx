@@ -1,4 +1,4 @@
-import { formatTime } from '@levare/shared/job'
+import { addBreakOpportunities, formatTime } from '@levare/shared/job'
 import { spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,7 +14,7 @@ export function ProjectLine({ name, savedAt }: Props) {
   return (
     <View accessible style={styles.line}>
       <Text variant="mono" style={styles.name}>
-        {name}
+        {addBreakOpportunities(name)}
       </Text>
       {savedAt !== undefined && (
         <Text variant="detail" color="textMuted">

@@ -9,6 +9,7 @@ import type { BounceJob, Validation } from '@levare/shared/protocol'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppStore } from '../../hooks/useApplication'
+import { useWindowClass } from '../../hooks/useWindowClass'
 import { Icon } from '../ui/Icon'
 import { ChevronDownIcon, ChevronUpIcon } from '../ui/icons'
 import { List } from '../ui/List'
@@ -38,7 +39,7 @@ function ValidationRow({ validation }: { validation: Validation }) {
 export function ValidationsSection({ phase }: Props) {
   const { t } = useTranslation()
   const validations = useAppStore('bounce', (state) => state.validations)
-  const [isExpanded, setIsExpanded] = useState(false)
+  const [isExpanded, setIsExpanded] = useState(useWindowClass().hasTwoPanes)
 
   if (validations.length === 0) return null
   const rows = sortValidations(validations).map((validation) => (

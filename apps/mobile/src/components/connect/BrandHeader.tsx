@@ -10,7 +10,8 @@ import { Text } from '../ui/Text'
 export function BrandHeader() {
   const { t } = useTranslation()
   const hasManyHosts = useAppStore('hosts', (state) => state.savedHosts.length > 2)
-  const isCompact = useWindowClass().isShort || hasManyHosts
+  const { isShort, hasLargeText } = useWindowClass()
+  const isCompact = isShort || hasManyHosts
 
   return (
     <View style={selectStyles(styles, 'header', { compactHeader: isCompact })}>
@@ -20,9 +21,11 @@ export function BrandHeader() {
           Levare
         </Text>
       </View>
-      <Text color="textMuted" isCentered>
-        {t('connect.tagline')}
-      </Text>
+      {!hasLargeText && (
+        <Text color="textMuted" isCentered>
+          {t('connect.tagline')}
+        </Text>
+      )}
     </View>
   )
 }

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { useAppStore } from '../../hooks/useApplication'
+import { useWindowClass } from '../../hooks/useWindowClass'
 import { LinkIllustration } from '../connection/LinkIllustration'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { RefreshCwIcon, SettingsIcon } from '../ui/icons'
+import { LoadingShapes } from '../ui/LoadingShapes'
 
 const LINKS = {
   searching: 'searching',
@@ -14,6 +16,7 @@ const LINKS = {
 
 export function DiscoveryEmptyState() {
   const { t } = useTranslation()
+  const { isShort } = useWindowClass()
   const status = useAppStore('hosts', (state) => state.discoveryStatus)
   const restartDiscovery = useAppStore('hosts', (state) => state.restartDiscovery)
   const openSystemSettings = useAppStore('permissions', (state) => state.openSystemSettings)
@@ -24,19 +27,20 @@ export function DiscoveryEmptyState() {
       title={t(`connect.discovery.${status}.title`)}
       message={t(`connect.discovery.${status}.message`)}
     >
-      {status === 'denied' ? (
+      {status === 'searching' && isShort && <LoadingShapes />}
+      {status === 'denied' && (
         <Button
           variant="primary"
           icon={SettingsIcon}
           label={t('common.openSystemSettings')}
           onPress={openSystemSettings}
         />
-      ) : (
+      )}
+      {(status === 'listening' || status === 'failed') && (
         <Button
           variant="primary"
           icon={RefreshCwIcon}
           label={t('connect.searchAgain')}
-          isLoading={status === 'searching'}
           onPress={restartDiscovery}
         />
       )}

@@ -11,7 +11,7 @@ type Props = {
   onSelect: (action: 'rename' | 'forget') => void
 }
 
-export const SWIPE_ACTIONS_WIDTH = 184
+export const SWIPE_ACTIONS_WIDTH = 200
 
 const ACTIONS = [
   { name: 'rename', icon: PencilIcon, color: 'onPrimary' },

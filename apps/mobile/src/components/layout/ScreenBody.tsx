@@ -21,6 +21,7 @@ export function ScreenBody({
   const styles = useStyles()
   const [height, setHeight] = useState(Infinity)
   const [contentHeight, setContentHeight] = useState(0)
+  const [isScrolled, setIsScrolled] = useState(false)
   const isOverflowing = contentHeight > height
 
   return (
@@ -29,9 +30,14 @@ export function ScreenBody({
       scrollEnabled={!isScrollLocked}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
-      style={selectStyles(styles, 'body', { divided: hasFooter && isOverflowing })}
+      style={selectStyles(styles, 'body', {
+        topEdge: isScrolled,
+        bottomEdge: hasFooter && isOverflowing,
+      })}
       contentContainerStyle={selectStyles(styles, 'content', {
         aboveFooter: hasFooter,
         centered: isCentered,
@@ -43,8 +49,9 @@ export function ScreenBody({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  body: { borderBottomWidth: 1, borderColor: 'transparent' },
-  divided: { borderColor: colors.divider },
+  body: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  topEdge: { borderTopColor: colors.divider },
+  bottomEdge: { borderBottomColor: colors.divider },
   content: {
     flexGrow: 1,
     gap: spacing.md,

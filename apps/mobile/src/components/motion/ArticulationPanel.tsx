@@ -7,6 +7,7 @@ export function ArticulationPanel() {
   const { t } = useTranslation()
   const articulationSet = useAppStore('performance', (state) => state.articulationSet)
   const technique = useAppStore('performance', (state) => state.technique)
+  const isConnected = useAppStore('connection', (state) => state.status === 'connected')
 
   // One line each: a keyswitch in mid-phrase must not move the meters below.
   return (
@@ -16,7 +17,7 @@ export function ArticulationPanel() {
       </Text>
       <Text
         variant="heading"
-        color={technique ? 'text' : 'textSubtle'}
+        color={technique && isConnected ? 'text' : 'textSubtle'}
         numberOfLines={1}
         adjustsFontSizeToFit
         minimumFontScale={0.7}

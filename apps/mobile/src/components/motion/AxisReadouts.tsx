@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { useAppStore } from '../../hooks/useApplication'
 import { useDecimalFormat } from '../../hooks/useDecimalFormat'
 import { axisAppearances, type Axis } from '../../theme/axes'
-import { NO_BREAK_SPACE, Text } from '../ui/Text'
+import { NO_BREAK_SPACE, NO_VALUE, Text } from '../ui/Text'
 import { useSampledReading } from './useReading'
 
 type Props = { axes: readonly Axis[] }
@@ -19,10 +20,19 @@ export function AxisReadouts({ axes }: Props) {
   const { t } = useTranslation()
   const decimalFormat = useDecimalFormat()
   const reading = useSampledReading()
+  const hasAttitude = useAppStore('motion', (state) => state.sensorStatus === 'active')
+  const hasPosition = useAppStore(
+    'motion',
+    ({ arStatus }) => arStatus === 'tracking' || arStatus === 'lost',
+  )
 
   return axes.map((axis) => {
-    const unit = axisAppearances[axis].isPosition ? ' m' : ''
-    const valueText = `${getSign(reading[axis])}${decimalFormat.format(Math.abs(reading[axis]))}${unit}`
+    const { isPosition } = axisAppearances[axis]
+    const isLive = isPosition ? hasPosition : hasAttitude
+    const unit = isPosition ? ' m' : ''
+    const numberText = `${getSign(reading[axis])}${decimalFormat.format(Math.abs(reading[axis]))}${unit}`
+    // Padded, so that the bars keep their width.
+    const valueText = isLive ? numberText : NO_VALUE.padStart(numberText.length, NO_BREAK_SPACE)
     return (
       <Text
         key={axis}

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { useAppStore } from '../../hooks/useApplication'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
-import { NO_BREAK_SPACE, Text } from '../ui/Text'
+import { NO_VALUE, Text } from '../ui/Text'
 
 /** A strip is one line without the CC number. A fader is a tile with an upright level. */
 export type CcTileShape = 'strip' | 'tile' | 'fader'
@@ -17,6 +17,7 @@ export const CC_TILE_HEIGHT = 52
 export function CcTile({ index, shape }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const isConnected = useAppStore('connection', (state) => state.status === 'connected')
   const ccValue = useAppStore(
     'performance',
     useShallow((state) => state.ccValues[index]),
@@ -24,9 +25,8 @@ export function CcTile({ index, shape }: Props) {
 
   if (!ccValue) return null
   const ccName = t('motion.cc.number', { cc: ccValue.cc })
-  const level = ccValue.value / MAX_MIDI_VALUE
-  // Padded, so that the tile's width never follows the value.
-  const valueText = String(ccValue.value).padStart(3, NO_BREAK_SPACE)
+  const level = isConnected ? ccValue.value / MAX_MIDI_VALUE : 0
+  const valueText = isConnected ? ccValue.value : NO_VALUE
   const levelBar = <View style={[styles.levelBar, { transform: [{ scaleX: level }] }]} />
 
   if (shape === 'strip') {
@@ -48,11 +48,9 @@ export function CcTile({ index, shape }: Props) {
         </Text>
         <Text variant="monoLarge">{valueText}</Text>
       </View>
-      <View style={styles.line}>
-        <Text variant="detail" color="textMuted" numberOfLines={1} style={styles.tileLabel}>
-          {ccValue.label}
-        </Text>
-      </View>
+      <Text variant="detail" color="textMuted" numberOfLines={1}>
+        {ccValue.label}
+      </Text>
       {shape === 'tile' && levelBar}
       {shape === 'fader' && (
         <View style={styles.faderTrack}>
@@ -71,23 +69,20 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   tile: {
-    minWidth: '30%',
     minHeight: CC_TILE_HEIGHT,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     borderRadius: radii.control,
   },
   strip: {
-    minWidth: '32%',
-    maxWidth: '100%',
+    paddingHorizontal: 6,
     paddingTop: 2,
     paddingBottom: 6,
     borderRadius: radii.badge,
   },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 2 },
   stripLabel: { flexShrink: 1 },
-  // Takes the width that the numbers give the tile, without adding to it.
-  tileLabel: { width: 0, flexGrow: 1 },
+
   levelBar: {
     position: 'absolute',
     left: 0,

@@ -3,27 +3,21 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
 import { useWindowClass } from '../../hooks/useWindowClass'
-import { createThemedStyles } from '../../theme/styles'
+import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { Text } from '../ui/Text'
-import { CC_TILE_HEIGHT, CcTile, type CcTileShape } from './CcTile'
+import { getCcLayout } from './ccLayout'
+import { CC_TILE_HEIGHT, CcTile } from './CcTile'
 
-const TILES_PER_ROW = 3
+/** Wide enough that the next column shows at the edge, as a hint to scroll. */
+const SCROLLING_COLUMN_WIDTH = 150
 
-/** The host's CC values. On a phone they keep about one height, however many there are. */
 export function CcTiles() {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { hasSidebar, hasTwoPanes } = useWindowClass()
   const tileCount = useAppStore('performance', (state) => state.ccValues.length)
-  const rowCount = Math.ceil(tileCount / TILES_PER_ROW)
+  const { shape, columnCount, isScrolling } = getCcLayout(tileCount, useWindowClass())
 
-  function renderTiles(shape: CcTileShape) {
-    return Array.from({ length: tileCount }, (_, index) => (
-      <CcTile key={index} index={index} shape={shape} />
-    ))
-  }
-
-  if (rowCount === 0) {
+  if (tileCount === 0) {
     return (
       <View style={styles.placeholder}>
         <Text variant="detail" color="textSubtle" isCentered>
@@ -32,13 +26,35 @@ export function CcTiles() {
       </View>
     )
   }
-  if (hasTwoPanes && rowCount <= 2)
-    return <View style={[styles.grid, styles.faderGrid]}>{renderTiles('fader')}</View>
-  if (hasSidebar || rowCount === 1) return <View style={styles.grid}>{renderTiles('tile')}</View>
-  if (rowCount === 2)
-    return <View style={[styles.grid, styles.stripGrid]}>{renderTiles('strip')}</View>
 
-  const strips = renderTiles('strip')
+  const rowCount = Math.ceil(tileCount / columnCount)
+
+  /** A scrolling grid fills by column, so that the first CCs are the visible ones. */
+  function getTileIndex(rowIndex: number, columnIndex: number) {
+    return isScrolling ? columnIndex * rowCount + rowIndex : rowIndex * columnCount + columnIndex
+  }
+
+  const modifiers = { dense: shape === 'strip', filling: shape === 'fader' }
+  const grid = (
+    <View
+      style={[
+        selectStyles(styles, 'grid', modifiers),
+        isScrolling && { width: columnCount * SCROLLING_COLUMN_WIDTH },
+      ]}
+    >
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={selectStyles(styles, 'row', modifiers)}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <View key={columnIndex} style={styles.cell}>
+              <CcTile index={getTileIndex(rowIndex, columnIndex)} shape={shape} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  )
+
+  if (!isScrolling) return grid
   return (
     <ScrollView
       horizontal
@@ -47,22 +63,19 @@ export function CcTiles() {
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {Array.from({ length: Math.ceil(tileCount / 2) }, (_, columnIndex) => (
-        <View key={columnIndex} style={styles.column}>
-          {strips.slice(2 * columnIndex, 2 * columnIndex + 2)}
-        </View>
-      ))}
+      {grid}
     </ScrollView>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  faderGrid: { flexGrow: 1, alignContent: 'stretch' },
-  stripGrid: { gap: spacing.xs },
+  grid: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  cell: { flex: 1 },
+  dense: { gap: spacing.xs },
+  filling: { flexGrow: 1 },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  scrollerContent: { alignItems: 'flex-start', gap: spacing.xs, paddingHorizontal: spacing.lg },
-  column: { width: 160, gap: spacing.xs },
+  scrollerContent: { paddingHorizontal: spacing.lg },
   placeholder: {
     minHeight: CC_TILE_HEIGHT,
     justifyContent: 'center',

@@ -1,4 +1,5 @@
 import type { MotionMode } from '@levare/shared/protocol'
+import { spacing } from '@levare/shared/theme'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
@@ -9,12 +10,14 @@ import { PositionIndicator } from './PositionIndicator'
 
 type Props = { mode: MotionMode; reading: SharedValue<MotionReading> }
 
-const MIN_SIZE = 72
+/** Below this size the indicators are omitted, which leaves the room to the bars and CC values. */
+const MIN_SIZE = 56
 const MAX_SIZE = 480
+const BOTTOM_MARGIN = spacing.md
 
 /** Takes the height that the rest of the screen leaves, and fits the mode's indicators into it. */
 export function Indicators({ mode, reading }: Props) {
-  const [bounds, setBounds] = useState({ width: MIN_SIZE * 2, height: MIN_SIZE })
+  const [bounds, setBounds] = useState({ width: 0, height: 0 })
   const indicatorCount = mode === 'combo' ? 2 : 1
   const isStacked = bounds.height > bounds.width
   const longSide = Math.max(bounds.width, bounds.height)
@@ -26,22 +29,27 @@ export function Indicators({ mode, reading }: Props) {
     <View
       aria-hidden
       style={styles.area}
-      onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setBounds({ width: layout.width, height: layout.height - BOTTOM_MARGIN })
+      }
     >
-      <View style={selectStyles(styles, 'group', { stacked: isStacked })}>
-        {mode !== 'ar' && <AttitudeIndicator size={size} reading={reading} />}
-        {mode !== 'sensor' && <PositionIndicator size={size} reading={reading} />}
-      </View>
+      {size >= MIN_SIZE && (
+        <View style={selectStyles(styles, 'group', { stacked: isStacked })}>
+          {mode !== 'ar' && <AttitudeIndicator size={size} reading={reading} />}
+          {mode !== 'sensor' && <PositionIndicator size={size} reading={reading} />}
+        </View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_SIZE },
+  area: { flexGrow: 1 },
   // Out of flow, so that the indicators' size never feeds back into the measured height.
   group: {
     position: 'absolute',
     inset: 0,
+    paddingBottom: BOTTOM_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',

@@ -21,7 +21,7 @@ export function LiveMeters({ children }: Props) {
     <View style={styles.meters}>
       <Indicators mode={mode} reading={reading} />
       <AxisMeters mode={mode} reading={reading} />
-      {children}
+      {children && <View style={styles.below}>{children}</View>}
     </View>
   )
 
@@ -29,5 +29,6 @@ export function LiveMeters({ children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  meters: { flexGrow: 1, gap: spacing.md },
+  meters: { flexGrow: 1 },
+  below: { paddingTop: spacing.sm },
 })

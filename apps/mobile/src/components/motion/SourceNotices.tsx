@@ -6,7 +6,7 @@ import { Notice } from '../ui/Notice'
 /** Says what keeps the sensor or the camera from delivering motion. */
 export function SourceNotices() {
   const { t } = useTranslation()
-  const { sensorStatus, arStatus, isArSupported, restartSources } = useAppStore(
+  const { sensorStatus, arStatus, isArSupported, restartSources, selectMode } = useAppStore(
     'motion',
     (state) => state,
   )
@@ -27,6 +27,11 @@ export function SourceNotices() {
           tone="danger"
           icon={TriangleAlertIcon}
           message={t('motion.notices.sensor.unavailable')}
+          action={
+            isArSupported
+              ? { label: t('motion.useAr'), onPress: () => selectMode('ar') }
+              : undefined
+          }
         />
       )}
       {sensorStatus === 'silent' && (

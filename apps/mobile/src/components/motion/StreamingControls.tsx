@@ -14,7 +14,10 @@ import { Toggle } from '../ui/Toggle'
 function StreamingButton() {
   const { t } = useTranslation()
   const { isShort } = useWindowClass()
-  const { streamingStatus, startStreaming, stopStreaming } = useAppStore('motion', (state) => state)
+  const { streamingStatus, sensorStatus, startStreaming, stopStreaming } = useAppStore(
+    'motion',
+    (state) => state,
+  )
   const isConnected = useAppStore('connection', (state) => state.status === 'connected')
 
   if (streamingStatus === 'streaming' || streamingStatus === 'waiting') {
@@ -34,7 +37,7 @@ function StreamingButton() {
       variant="primary"
       icon={PlayIcon}
       label={t(streamingStatus === 'paused' ? 'motion.resume' : 'motion.start')}
-      isDisabled={!isConnected}
+      isDisabled={!isConnected || sensorStatus === 'unavailable'}
       onPress={startStreaming}
     />
   )
@@ -42,6 +45,7 @@ function StreamingButton() {
 
 export function StreamingControls() {
   const { t } = useTranslation()
+  const { isNarrow } = useWindowClass()
   const recenterOrigin = useAppStore('motion', (state) => state.recenterOrigin)
   const [holdToSend, setHoldToSend] = usePreference('holdToSend')
 
@@ -49,7 +53,7 @@ export function StreamingControls() {
     <ScreenFooter>
       <View style={styles.row}>
         <Button
-          icon={CrosshairIcon}
+          icon={isNarrow ? undefined : CrosshairIcon}
           label={t('motion.recenter')}
           onPress={recenterOrigin}
           style={styles.recenter}

@@ -1,4 +1,4 @@
-import { splitByMatches } from '@levare/shared/job'
+import { addBreakOpportunities, splitByMatches } from '@levare/shared/job'
 import type { ColorToken, TextVariant } from '@levare/shared/theme'
 import { createThemedStyles } from '../../theme/styles'
 import { Text } from '../ui/Text'
@@ -19,10 +19,10 @@ export function HighlightedText({ text, query, variant, color }: Props) {
             color="onWarning"
             style={styles.match}
           >
-            {part.text}
+            {addBreakOpportunities(part.text)}
           </Text>
         ) : (
-          part.text
+          addBreakOpportunities(part.text)
         ),
       )}
     </Text>

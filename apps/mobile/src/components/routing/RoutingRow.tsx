@@ -3,7 +3,7 @@ import { radii, spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { createThemedStyles } from '../../theme/styles'
-import { Icon } from '../ui/Icon'
+import { FirstLineIcon } from '../ui/FirstLineIcon'
 import { ArrowRightIcon, CornerDownRightIcon } from '../ui/icons'
 import { ROW_INSET } from '../ui/ListRow'
 import { Text } from '../ui/Text'
@@ -26,14 +26,14 @@ export function RoutingRow({ entry, query }: Props) {
       <View style={styles.route}>
         <HighlightedText text={entry.source} query={query} variant="control" />
         <View style={styles.step}>
-          <Icon icon={ArrowRightIcon} color="textSubtle" size={16} />
+          <FirstLineIcon icon={ArrowRightIcon} color="textSubtle" size={16} />
           <View style={styles.destination}>
             <HighlightedText text={destination} query={query} variant="detail" />
           </View>
         </View>
       </View>
       <View style={styles.step}>
-        <Icon icon={CornerDownRightIcon} color="primary" size={16} />
+        <FirstLineIcon icon={CornerDownRightIcon} color="primary" size={16} />
         {entry.outputName ? (
           <HighlightedText text={outputName} query={query} variant="mono" color="textMuted" />
         ) : (

@@ -6,7 +6,7 @@ import { selectStyles } from '../../theme/styles'
 import { BracketFrame } from './BracketFrame'
 import { Text } from './Text'
 
-type Props = { illustration: ReactNode; title: string; message: string; children: ReactNode }
+type Props = { illustration: ReactNode; title: string; message: string; children?: ReactNode }
 
 export function EmptyState({ illustration, title, message, children }: Props) {
   const { isShort } = useWindowClass()
@@ -32,7 +32,14 @@ export function EmptyState({ illustration, title, message, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xl },
+  frame: {
+    width: '100%',
+    maxWidth: 608,
+    alignSelf: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xl,
+  },
   compact: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
   illustration: { alignItems: 'center', paddingTop: spacing.sm },
   texts: { gap: spacing.sm },

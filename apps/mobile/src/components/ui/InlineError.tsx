@@ -1,7 +1,7 @@
 import { spacing } from '@levare/shared/theme'
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
-import { Icon } from './Icon'
+import { FirstLineIcon } from './FirstLineIcon'
 import { CircleAlertIcon } from './icons'
 import { Text } from './Text'
 
@@ -12,7 +12,7 @@ export function InlineError({ message }: Props) {
 
   return (
     <View style={styles.row}>
-      <Icon icon={CircleAlertIcon} color="dangerText" />
+      <FirstLineIcon icon={CircleAlertIcon} color="dangerText" />
       <Text variant="detail" color="dangerText" style={styles.message}>
         {message}
       </Text>

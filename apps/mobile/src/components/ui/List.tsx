@@ -35,6 +35,8 @@ export function List({ children }: { children: ReactNode }) {
 
 const useStyles = createThemedStyles((colors) => ({
   cell: {
+    // With the divider, this equals the first cell's top outline, so equal rows get equal heights.
+    paddingBottom: 1,
     overflow: 'hidden',
     borderLeftWidth: OUTLINE_WIDTH,
     borderRightWidth: OUTLINE_WIDTH,
@@ -42,6 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   first: {
+    paddingBottom: 0,
     borderTopWidth: OUTLINE_WIDTH,
     borderTopLeftRadius: radii.list,
     borderTopRightRadius: radii.list,

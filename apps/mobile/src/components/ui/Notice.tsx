@@ -9,7 +9,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { Pressable, View } from 'react-native'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
-import { Icon } from './Icon'
+import { FirstLineIcon } from './FirstLineIcon'
 import type { LucideIcon } from './icons'
 import { NO_BREAK_SPACE, Text } from './Text'
 
@@ -20,8 +20,8 @@ type Props = {
   title?: string
   message: string
   tone?: Tone
-  /** The whole notice is its touch target. */
-  action?: { label: string; onPress: () => void }
+  /** The whole notice is its touch target. With `icon`, the label is only spoken. */
+  action?: { label: string; icon?: LucideIcon; onPress: () => void }
 }
 
 const CONTENT_COLORS: Record<Tone, ColorToken> = {
@@ -35,9 +35,10 @@ export function Notice({ icon, title, message, tone = 'warning', action }: Props
   const color = CONTENT_COLORS[tone]
   useAnnouncement(useIsFocused() ? message : undefined)
 
+  const actionText = action?.icon ? undefined : action?.label.replaceAll(' ', NO_BREAK_SPACE)
   const content = (
     <>
-      <Icon icon={icon} color={color} />
+      <FirstLineIcon icon={icon} color={color} />
       <View style={styles.texts}>
         {title !== undefined && (
           <Text variant="control" color={color}>
@@ -48,14 +49,15 @@ export function Notice({ icon, title, message, tone = 'warning', action }: Props
           <Text variant="detail" color={color}>
             {message}
           </Text>
-          {action && ' '}
-          {action && (
+          {actionText && ' '}
+          {actionText && (
             <Text variant="detail" color={color} style={styles.actionLabel}>
-              {action.label.replaceAll(' ', NO_BREAK_SPACE)}
+              {actionText}
             </Text>
           )}
         </Text>
       </View>
+      {action?.icon && <FirstLineIcon icon={action.icon} color={color} />}
     </>
   )
 
@@ -68,6 +70,7 @@ export function Notice({ icon, title, message, tone = 'warning', action }: Props
   return (
     <Pressable
       role="button"
+      accessibilityHint={action.icon && action.label}
       onPress={() => action.onPress()}
       style={({ pressed }) => selectStyles(styles, 'notice', tone, { pressed })}
     >

@@ -6,6 +6,7 @@ import {
   type ColorToken,
 } from '@levare/shared/theme'
 import { Pressable, View } from 'react-native'
+import { useWindowClass } from '../../hooks/useWindowClass'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { Icon } from './Icon'
 import { LockIcon } from './icons'
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles()
+  const { hasLargeText } = useWindowClass()
 
   function getLabelColor(option: Option<Value>): ColorToken {
     if (option.value === value) return 'background'
@@ -46,7 +48,9 @@ export function SegmentedControl<Value extends string | number>({
             selectStyles(styles, 'segment', { pressed, selected: option.value === value })
           }
         >
-          {option.isLocked && <Icon icon={LockIcon} color="textSubtle" size={14} />}
+          {option.isLocked && !hasLargeText && (
+            <Icon icon={LockIcon} color="textSubtle" size={14} />
+          )}
           <Text variant="control" color={getLabelColor(option)}>
             {option.label}
           </Text>

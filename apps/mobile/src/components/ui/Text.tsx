@@ -10,6 +10,9 @@ import { useColors } from '../../theme/useColors'
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorToken; isCentered?: boolean }
 
+/** Stands for a live value that is not available. */
+export const NO_VALUE = '–'
+
 export const NO_BREAK_SPACE = '\u00a0'
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...textProps }: Props) {

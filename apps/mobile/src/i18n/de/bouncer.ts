@@ -6,18 +6,21 @@ export const bouncer: typeof english = {
     message:
       'Kopple deinen Rechner, um ein Projekt zu prüfen, Stems zu exportieren und jeden Durchgang zu verfolgen.',
   },
+  noOutputs: {
+    title: 'Noch keine Dateien.',
+    message: 'Nach dem Preflight stehen hier die Dateinamen.',
+  },
   kindsLabel: 'Das kannst du bouncen',
   exportDirectory: {
     open: 'Exportordner am Mac öffnen',
     opened: 'Am Mac geöffnet.',
-    failed: 'Der Mac konnte ihn nicht öffnen. Prüfe den Exportordner in Levare Desktop.',
+    failed: 'Levare Desktop konnte ihn nicht öffnen. Prüfe dort den Exportordner.',
   },
   requestErrors: {
     busy: 'Auf dem Mac läuft bereits ein Bounce',
-    invalidPhase:
-      'Der Auftrag hat sich am Mac inzwischen geändert. Prüfe ihn und versuche es erneut.',
-    noReply: 'Der Mac hat nicht geantwortet. Versuche es erneut.',
-    refused: 'Der Mac hat die Anfrage abgelehnt. Versuche es erneut.',
+    invalidPhase: 'Der Auftrag hat sich inzwischen geändert. Prüfe ihn und versuche es erneut.',
+    noReply: 'Levare Desktop hat nicht geantwortet. Versuche es erneut.',
+    refused: 'Levare Desktop hat die Anfrage abgelehnt. Versuche es erneut.',
   },
   notificationsOff: 'Mitteilungen sind aus. Du erfährst also nicht, wann ein Bounce endet.',
   enableNotifications: 'Einschalten',

@@ -11,7 +11,7 @@ export const common: typeof english = {
   close: 'Schließen',
   dismiss: 'Ausblenden',
   retry: 'Erneut versuchen',
-  openSystemSettings: 'Einstellungen öffnen',
+  openSystemSettings: 'Systemeinstellungen',
   sheet: {
     grabber: 'Ziehpunkt',
     grabberHint: 'Zum Schließen nach unten wischen',
@@ -22,7 +22,7 @@ export const common: typeof english = {
     readFailed:
       'Deine gespeicherten Hosts und Einstellungen ließen sich nicht lesen. Es wurde nichts überschrieben.',
     saveFailed:
-      'Deine letzte Änderung wurde nicht gespeichert. Prüfe, ob auf dem Handy noch Platz ist.',
+      'Deine letzte Änderung wurde nicht gespeichert. Prüfe, ob auf dem Gerät noch Platz ist.',
   },
   renderError: {
     title: 'Diese Ansicht ist abgestürzt.',

@@ -22,7 +22,7 @@ export const connect: typeof english = {
     denied: {
       title: 'Kein Zugriff aufs lokale Netzwerk.',
       message:
-        'Levare braucht ihn, um deinen Rechner zu erreichen. Aktiviere „Lokales Netzwerk“ in den Einstellungen.',
+        'Levare braucht ihn, um deinen Rechner zu erreichen. Aktiviere „Lokales Netzwerk“ in den Systemeinstellungen.',
     },
     failed: {
       title: 'Die Suche hat nicht geklappt.',

@@ -9,17 +9,17 @@ export const connection: typeof english = {
   },
   noHost: 'Kein Host',
   hostWithLatency: '{{hostName}} · {{latencyMs, number}} ms',
-  goToConnect: 'Host verbinden',
+  goToConnect: 'Rechner koppeln',
   updateRequiredTitle: 'Update erforderlich',
   problems: {
     reconnecting: '{{hostName}} antwortet nicht.',
-    offline: '{{hostName}} ist nicht erreichbar. Prüfe das WLAN und die Desktop-App.',
+    offline: '{{hostName}} ist nicht erreichbar. Prüfe das WLAN und Levare Desktop.',
     differentHost:
       'Unter der Adresse von {{hostName}} antwortet jetzt ein anderer Rechner. Deine Kopplung bleibt erhalten.',
-    tokenRefused: '{{hostName}} kennt dieses Handy nicht mehr.',
-    tokenUnreadable: 'Die Kopplung mit {{hostName}} ließ sich auf diesem Handy nicht lesen.',
+    tokenRefused: '{{hostName}} kennt dieses Gerät nicht mehr.',
+    tokenUnreadable: 'Die Kopplung mit {{hostName}} ließ sich auf diesem Gerät nicht lesen.',
     updateRequired:
-      'Auf {{hostName}} läuft eine neuere Version. Aktualisiere Levare auf diesem Handy.',
+      'Auf {{hostName}} läuft eine neuere Version. Aktualisiere Levare auf diesem Gerät.',
   },
   pairAgain: 'Neu koppeln',
 }

@@ -7,10 +7,11 @@ export const motion: typeof english = {
   start: 'Streaming starten',
   stop: 'Streaming stoppen',
   resume: 'Streaming fortsetzen',
+  useAr: 'AR verwenden',
   recenter: 'Zentrieren',
-  holdToSend: 'Haltemodus',
+  holdToSend: 'Nur bei Halten',
   pad: { idle: 'Zum Senden hier halten', held: 'Sendet' },
-  articulation: { label: 'Artikulation', empty: 'Noch keine' },
+  articulation: { label: 'Artikulation', empty: 'Keine Spieltechnik' },
   cc: {
     number: 'CC {{cc}}',
     empty: 'Hier erscheinen die am Rechner zugewiesenen CCs.',
@@ -22,11 +23,12 @@ export const motion: typeof english = {
     cameraDenied: 'AR und Combo brauchen die Kamera, um deiner Hand zu folgen.',
     sensor: {
       silent: 'Der Bewegungssensor liefert keine Werte mehr.',
-      unavailable: 'Dieses Handy hat keinen Bewegungssensor, den Levare nutzen kann.',
+      unavailable:
+        'Dieses Gerät hat keinen Bewegungssensor, den Levare nutzen kann. Der Bouncer funktioniert trotzdem.',
     },
     ar: {
       starting: 'AR startet. Richte die Kamera auf deinen Tisch oder dein Keyboard.',
-      lost: 'Tracking verloren – langsam bewegen, für mehr Licht sorgen',
+      lost: 'Tracking verloren – langsamer, mehr Licht',
       cameraUnavailable: 'Eine andere App verwendet die Kamera.',
       sessionFailed: 'Das AR-Tracking ließ sich nicht starten.',
     },

@@ -9,7 +9,7 @@ export const notifications: typeof english = {
   outcome: {
     preflightPassed: { title: 'Preflight bestanden', body: 'Du kannst den Export starten.' },
     preflightFailed: {
-      title: 'Preflight fehlgeschlagen',
+      title: 'Preflight nicht bestanden',
       body: 'Öffne Levare und sieh nach, was zu beheben ist.',
     },
     completed: { title: 'Bounce fertig', body: 'Deine Dateien liegen im Exportordner.' },

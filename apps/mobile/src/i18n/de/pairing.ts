@@ -6,8 +6,8 @@ export const pairing: typeof english = {
   instruction: 'Gib den 6-stelligen Code vom Rechner ein.',
   codeLabel: 'Kopplungscode',
   checking: 'Code wird geprüft\u00a0…',
-  wrongCode_one: 'Der Code stimmt nicht. Noch {{count}} Versuch.',
-  wrongCode_other: 'Der Code stimmt nicht. Noch {{count}} Versuche.',
+  wrongCode_one: 'Falscher Code. Noch {{count}} Versuch.',
+  wrongCode_other: 'Falscher Code. Noch {{count}} Versuche.',
   lockReason: 'Zu viele falsche Codes.',
   lockCountdown: 'Neuer Versuch in {{seconds}} s',
   paired: 'Gekoppelt. Es kann losgehen.',
@@ -18,8 +18,8 @@ export const pairing: typeof english = {
     disabled:
       'Nach zu vielen falschen Codes ist die Kopplung ausgeschaltet. Schalte sie in Levare Desktop wieder ein.',
     updateRequired:
-      'Update erforderlich. Auf dem Rechner läuft eine neuere Version. Aktualisiere Levare auf diesem Handy.',
-    saveFailed: 'Die Kopplung ließ sich auf diesem Handy nicht sicher speichern.',
+      'Update erforderlich. Auf dem Rechner läuft eine neuere Version. Aktualisiere Levare auf diesem Gerät.',
+    saveFailed: 'Die Kopplung ließ sich auf diesem Gerät nicht sicher speichern.',
   },
   manual: {
     instruction: 'Levare Desktop zeigt Adresse und Port neben dem Kopplungscode.',

@@ -14,21 +14,21 @@ export const settings: typeof english = {
   smoothingMinimum: 'Direkt',
   smoothingMaximum: 'Weich',
   invertAxis: '{{axis}} umkehren',
-  invertHint: 'Geht als Hinweis an den Rechner. Das Mapping findet dort statt.',
+  invertHint: 'Levare Desktop kehrt diese Achsen in allen Mappings um.',
   notifications: 'Mitteilungen',
   notificationsDenied:
-    'Dieses Handy blockiert Mitteilungen von Levare. Du erfährst also nicht, wann ein Bounce endet.',
+    'Dieses Gerät blockiert Mitteilungen von Levare. Du erfährst also nicht, wann ein Bounce endet.',
   keepAwake: 'Bildschirm anlassen',
   language: 'Sprache',
   locales: { system: 'System', en: 'English', de: 'Deutsch' },
-  savedHostCount_zero: 'Auf diesem Handy ist kein Host gespeichert.',
-  savedHostCount_one: 'Auf diesem Handy ist {{count}} Host gespeichert.',
-  savedHostCount_other: 'Auf diesem Handy sind {{count}} Hosts gespeichert.',
+  savedHostCount_zero: 'Auf diesem Gerät ist kein Host gespeichert.',
+  savedHostCount_one: 'Auf diesem Gerät ist {{count}} Host gespeichert.',
+  savedHostCount_other: 'Auf diesem Gerät sind {{count}} Hosts gespeichert.',
   forgetAll: {
     action: 'Alle Hosts entfernen',
     title: 'Alle Hosts entfernen?',
     message:
-      'Levare trennt die Verbindung und löscht alle Kopplungen auf diesem Handy. Deine Einstellungen bleiben erhalten.',
+      'Levare trennt die Verbindung und löscht alle Kopplungen auf diesem Gerät. Deine Einstellungen bleiben erhalten.',
     confirm: 'Alle entfernen',
     decline: 'Hosts behalten',
   },
@@ -37,6 +37,6 @@ export const settings: typeof english = {
   privacyStatement:
     'Levare kommt ohne Konto und Nutzungsanalyse aus, und keine Daten verlassen dein lokales Netzwerk. Kamerabilder werden nie gespeichert oder gesendet.',
   privacyException:
-    'Eine Ausnahme: Unter Android nutzen AR und Combo ARCore, das Nutzungsdaten an Google sendet. Levare fragt dich vorher.',
+    'Ausnahme unter Android: Die Modi AR und Combo nutzen Googles ARCore, das Nutzungsdaten an Google sendet. Levare fragt dich vorher.',
   licenses: 'Open-Source-Lizenzen',
 }

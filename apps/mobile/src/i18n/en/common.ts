@@ -6,7 +6,7 @@ export const common = {
   close: 'Close',
   dismiss: 'Dismiss',
   retry: 'Retry',
-  openSystemSettings: 'Open Settings',
+  openSystemSettings: 'Open system settings',
   sheet: {
     grabber: 'Drag handle',
     grabberHint: 'Swipe down to close',
@@ -15,7 +15,7 @@ export const common = {
   },
   storage: {
     readFailed: 'Your saved hosts and settings couldn’t be read. Nothing has been overwritten.',
-    saveFailed: 'Your last change couldn’t be saved. Check that this phone has free space.',
+    saveFailed: 'Your last change couldn’t be saved. Check that this device has free space.',
   },
   renderError: {
     title: 'This screen stopped working.',

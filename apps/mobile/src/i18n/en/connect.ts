@@ -20,7 +20,8 @@ export const connect = {
     },
     denied: {
       title: 'Local network access is off.',
-      message: 'Levare needs it to find and reach your desktop. Turn on Local Network in Settings.',
+      message:
+        'Levare needs it to find and reach your desktop. Turn on Local Network in system settings.',
     },
     failed: {
       title: 'The search didn’t work.',

@@ -11,12 +11,12 @@ export const connection = {
   updateRequiredTitle: 'Update required',
   problems: {
     reconnecting: '{{hostName}} isn’t answering.',
-    offline: '{{hostName}} can’t be reached. Check the Wi-Fi and the desktop application.',
+    offline: '{{hostName}} can’t be reached. Check the Wi-Fi and Levare Desktop.',
     differentHost:
       'Another computer now answers at the address of {{hostName}}. Your pairing is kept.',
-    tokenRefused: '{{hostName}} no longer knows this phone.',
-    tokenUnreadable: 'This phone couldn’t read its pairing with {{hostName}}.',
-    updateRequired: '{{hostName}} runs a newer version. Update Levare on this phone.',
+    tokenRefused: '{{hostName}} no longer knows this device.',
+    tokenUnreadable: 'This device couldn’t read its pairing with {{hostName}}.',
+    updateRequired: '{{hostName}} runs a newer version. Update Levare on this device.',
   },
   pairAgain: 'Pair again',
 }

@@ -5,6 +5,7 @@ export const motion = {
   start: 'Start streaming',
   stop: 'Stop streaming',
   resume: 'Resume streaming',
+  useAr: 'Use AR',
   recenter: 'Recenter',
   holdToSend: 'Hold to send',
   pad: { idle: 'Hold here to send', held: 'Sending' },
@@ -20,7 +21,7 @@ export const motion = {
     cameraDenied: 'AR and Combo need the camera to follow your hand.',
     sensor: {
       silent: 'The motion sensor has stopped reporting.',
-      unavailable: 'This phone has no motion sensor that Levare can use.',
+      unavailable: 'This device has no motion sensor that Levare can use. Bouncer still works.',
     },
     ar: {
       starting: 'Starting AR. Point the camera at your desk or keyboard.',

@@ -16,8 +16,8 @@ export const pairing = {
     disabled:
       'Pairing is switched off after too many wrong codes. Turn it back on in Levare Desktop.',
     updateRequired:
-      'Update required. This desktop runs a newer version, so update Levare on this phone.',
-    saveFailed: 'The pairing couldn’t be stored securely on this phone.',
+      'Update required. This desktop runs a newer version, so update Levare on this device.',
+    saveFailed: 'The pairing couldn’t be stored securely on this device.',
   },
   manual: {
     instruction: 'Levare Desktop shows its address and port beside the pairing code.',

@@ -18,11 +18,14 @@ export function IdleSummary({ onChooseProject }: Props) {
         <p className="type-sectionLabel mb-1 text-textMuted">{t('job.stages.none')}</p>
         <h2 className="type-heading">{t('job.summary.idle')}</h2>
         <p className="type-detail mt-1 text-textMuted">{t('job.summary.idleDetail')}</p>
-        {bounceKindSchema.options.map((kind) => (
-          <p key={kind} className="type-detail mt-1 text-textSubtle">
-            {t(`job.kinds.${kind}`)}: {t(`job.kindDescriptions.${kind}`)}
-          </p>
-        ))}
+        <dl className="mt-4 grid gap-4 @md:grid-cols-2">
+          {bounceKindSchema.options.map((kind) => (
+            <div key={kind}>
+              <dt className="type-control">{t(`job.kinds.${kind}`)}</dt>
+              <dd className="type-detail text-textMuted">{t(`job.kindDescriptions.${kind}`)}</dd>
+            </div>
+          ))}
+        </dl>
       </BracketFrame>
     )
   }

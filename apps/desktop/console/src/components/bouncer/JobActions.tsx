@@ -1,3 +1,4 @@
+import { getSuggestedPreflight } from '@levare/shared/job'
 import { bounceKindSchema, isRunningPhase, type BounceJob } from '@levare/shared/protocol'
 import { Play, X } from 'lucide-react'
 import { useState } from 'react'
@@ -47,6 +48,7 @@ export function JobActions({ job }: Props) {
       {bounceKindSchema.options.map((kind) => (
         <Button
           key={kind}
+          variant={kind === getSuggestedPreflight(job) ? 'primary' : 'secondary'}
           disabled={!projectFile || isRunning}
           isLoading={job?.phase === 'preflightRunning' && job.kind === kind}
           onClick={() => trackRequest(hostApi.startPreflight.mutate(kind))}

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextField } from '../ui/TextField'
 import { Disclosure } from './Disclosure'
+import { HighlightedText } from './HighlightedText'
 
 const MAX_ROW_COUNT = 100
 
@@ -40,15 +41,15 @@ export function RoutingMap({ routing: { entries, totalCount = entries.length } }
       {rows.map(({ source, destination, outputName }, index) => (
         <div key={index} className="px-4 py-2.5 wrap-anywhere">
           <p className="type-control flex flex-wrap items-center gap-x-2">
-            {source}
+            <HighlightedText text={source} query={query} />
             <ArrowRight size={16} className="text-textMuted" />
             <span className="type-detail rounded-badge bg-surfaceVariant px-2">
-              {destination || t('job.routing.notRouted')}
+              <HighlightedText text={destination || t('job.routing.notRouted')} query={query} />
             </span>
           </p>
           <p className="type-mono mt-1 flex gap-2 text-textMuted">
             <CornerDownRight size={16} className="text-primary" />
-            {outputName || t('job.routing.notExported')}
+            <HighlightedText text={outputName || t('job.routing.notExported')} query={query} />
           </p>
         </div>
       ))}

@@ -27,7 +27,11 @@ export function HostNotices() {
         <Notice tone="primary" icon={Smartphone}>
           {t('connect.requested', { name: pairing.requestingDeviceName })}
           {'. '}
-          {t('notices.pairingCode')} <span className="type-monoLarge">{pairing.code}</span>
+          {t('notices.pairingCode')}{' '}
+          <span className="type-heading whitespace-nowrap">
+            {pairing.code.slice(0, 3)}
+            <span className="ml-2">{pairing.code.slice(3)}</span>
+          </span>
         </Notice>
       )}
       {hasRequestFailed && <Notice tone="danger">{t('notices.requestFailed')}</Notice>}

@@ -1,7 +1,5 @@
-import { CameraOff } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useHostState } from '../../stores/consoleStore'
-import { Notice } from '../ui/Notice'
 import { Section } from '../ui/Section'
 import { AttitudeIndicator } from './AttitudeIndicator'
 import { AxisMeter } from './AxisMeter'
@@ -15,7 +13,6 @@ const METER_GROUPS = [
 export function LiveInputs() {
   const { t } = useTranslation()
   const isStreaming = useHostState((state) => state.motion.deviceName !== null)
-  const tracking = useHostState((state) => state.motion.inputs.tracking ?? 'normal')
 
   return (
     <div className="sticky top-8">
@@ -31,9 +28,6 @@ export function LiveInputs() {
             ))}
           </div>
         ))}
-        {isStreaming && tracking !== 'normal' && (
-          <Notice icon={CameraOff}>{t('mappings.trackingLost')}</Notice>
-        )}
       </Section>
     </div>
   )

@@ -25,7 +25,7 @@ export const articulation: typeof english.articulation = {
   program: 'Programm (0–127)',
   value: 'Wert',
   duplicateTrigger: '„{{name}}“ hat schon diesen Auslöser. Wähle einen anderen.',
-  learn: 'Lernen',
+  learn: 'Anlernen',
   learnTitle: '„{{name}}“ anlernen',
   learnInstruction:
     'Spiele den Keyswitch oder sende den Program Change oder CC. Das Set übernimmt dessen MIDI-Kanal.',

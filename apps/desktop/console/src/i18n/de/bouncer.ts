@@ -25,7 +25,7 @@ export const bounceSetup: typeof english.bounceSetup = {
     choose: 'Exportordner wählen',
     empty: 'Dieser Ordner hat keine Unterordner.',
   },
-  pattern: 'Muster für Dateinamen',
+  pattern: 'Namensschema',
   preview: 'Beispiel für einen Dateinamen',
   appendToken: '{{token}} anhängen',
   exampleProject: 'Projekt',

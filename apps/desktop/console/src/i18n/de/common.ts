@@ -15,7 +15,7 @@ export const fields: typeof english.fields = {
   channel: 'Kanal',
   controller: 'CC-Nummer',
   nameRequired: 'Gib einen Namen ein.',
-  range: 'Gib {{min}} bis {{max}} ein.',
+  range: 'Erlaubt: {{min}} bis {{max}}.',
   integer: 'Gib eine ganze Zahl ein.',
   below: 'Muss unter {{max, number}} liegen.',
   above: 'Muss über {{min, number}} liegen.',

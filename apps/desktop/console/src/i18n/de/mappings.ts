@@ -64,7 +64,7 @@ export const mappings: typeof english.mappings = {
   label: 'Name',
   source: 'Quelle',
   axis: 'Bewegung',
-  weight: 'Gewicht',
+  weight: 'Gewichtung',
   addAxis: 'Bewegung beimischen',
   removeAxis: '{{name}} entfernen',
   inputRange: 'Eingangsbereich',
@@ -99,7 +99,7 @@ export const mappings: typeof english.mappings = {
 export const calibration: typeof english.calibration = {
   start: 'Kalibrieren',
   title: '„{{name}}“ kalibrieren',
-  instruction: 'Bewege dein Handy langsam von einem Ende einer bequemen Geste zum anderen.',
+  instruction: 'Bewege dein Handy langsam so weit hin und her, wie es bequem ist.',
   now: 'Jetzt',
   waiting: 'Starte am Handy das Streaming in einem Modus, der diese Bewegung sendet.',
   apply: 'Übernehmen',

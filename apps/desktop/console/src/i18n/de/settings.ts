@@ -18,7 +18,7 @@ export const settings: typeof english.settings = {
     'Unter Windows kann Levare keinen eigenen MIDI-Port anlegen. Erstelle einen Loopback-Port, etwa mit loopMIDI, und wähle ihn hier und in deiner DAW aus.',
   noMidiTitle: 'Kein MIDI-System gefunden.',
   noMidiDescription:
-    'Koppeln und Bouncen geht auch ohne. Unter Linux lädst du den ALSA-Sequencer mit diesem Befehl:',
+    'Koppeln und Bouncen funktionieren trotzdem. Unter Linux lädst du den ALSA-Sequencer mit diesem Befehl:',
   checkAgain: 'Erneut prüfen',
   stillNoMidi: 'Noch immer keines. Starte Levare Desktop neu, falls du ALSA eben installiert hast.',
   general: 'Allgemein',
