@@ -78,8 +78,8 @@ export const motionStates: AppStates = {
     await startStreaming(app, 'AR')
   },
   'sensor missing': async (app) => {
-    await app.controlPreview(({ device }) => device.motionSensor.setAvailable(false))
     await app.pairHost()
+    await app.controlPreview(({ device }) => device.motionSensor.setAvailable(false))
   },
   'sensor silent': async (app) => {
     await startStreaming(app)

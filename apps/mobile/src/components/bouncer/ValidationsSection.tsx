@@ -39,14 +39,15 @@ function ValidationRow({ validation }: { validation: Validation }) {
 export function ValidationsSection({ phase }: Props) {
   const { t } = useTranslation()
   const validations = useAppStore('bounce', (state) => state.validations)
-  const [isExpanded, setIsExpanded] = useState(useWindowClass().hasTwoPanes)
+  const { hasSidebar } = useWindowClass()
+  const [isExpanded, setIsExpanded] = useState(false)
 
   if (validations.length === 0) return null
   const rows = sortValidations(validations).map((validation) => (
     <ValidationRow key={validation.id} validation={validation} />
   ))
 
-  if (phase === 'preflightRunning' || phase === 'preflightFailed') {
+  if (hasSidebar || phase === 'preflightRunning' || phase === 'preflightFailed') {
     return (
       <Section title={t('job.validations.title')}>
         <List>{rows}</List>

@@ -81,7 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.badge,
   },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 2 },
-  stripLabel: { flexShrink: 1 },
+  stripLabel: { flex: 1 },
 
   levelBar: {
     position: 'absolute',
