@@ -1,6 +1,6 @@
 const ZERO_WIDTH_SPACE = '\u200b'
 
-/** Lets a file name wrap after an underscore and before its extension, instead of inside a word. */
+/** Lets a file name wrap after an underscore, instead of inside a word. */
 export function addBreakOpportunities(fileName: string): string {
-  return fileName.replaceAll('_', `_${ZERO_WIDTH_SPACE}`).replace(/\.\w+$/, `${ZERO_WIDTH_SPACE}$&`)
+  return fileName.replaceAll('_', `_${ZERO_WIDTH_SPACE}`)
 }

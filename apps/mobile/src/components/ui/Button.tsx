@@ -13,6 +13,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
+import { useWindowClass } from '../../hooks/useWindowClass'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { useColors } from '../../theme/useColors'
 import { Icon } from './Icon'
@@ -52,6 +53,7 @@ export function Button({
 }: Props) {
   const styles = useStyles()
   const colors = useColors()
+  const { hasLargeText } = useWindowClass()
   const appearance = isDisabled && !isLoading ? 'disabled' : variant
   const contentColors = CONTENT_COLORS[appearance]
 
@@ -68,7 +70,9 @@ export function Button({
       ]}
     >
       <View style={selectStyles(styles, 'content', { hidden: isLoading })}>
-        {icon && <Icon icon={icon} color={contentColors.icon} size={isLarge ? 24 : 18} />}
+        {icon && !hasLargeText && (
+          <Icon icon={icon} color={contentColors.icon} size={isLarge ? 24 : 18} />
+        )}
         <Text
           variant={isLarge ? 'controlLarge' : 'control'}
           color={contentColors.label}
