@@ -109,3 +109,17 @@ it('compensates the latency of plug-ins on a bus and on the master', async () =>
   expect(measureResidual(mixWithoutLatency, stems)).toBeLessThan(1e-5)
   expect(measureResidual(mixWithoutLatency, [readOutput('Cue_Full Mix.wav')])).toBeLessThan(1e-5)
 })
+
+it('ignores the latency of a plug-in in the monitor section', async () => {
+  const tracks = [{ ...HORN, outputs: ['Brass'] }]
+  const projectFile = await createSavedProject({ name: 'Cue', tracks, buses: [{ name: 'Brass' }] })
+  const mixWithoutLatency = await exportReferenceMix(projectFile)
+  await saveInArdour(projectFile, 'ARDOUR.config():set_use_monitor_bus(true)')
+  insertLookaheadPlugin(projectFile, 'Brass')
+  insertLookaheadPlugin(projectFile, 'Monitor')
+  await saveInArdour(projectFile, 'assert(Session:monitor_out():signal_latency() > 0)')
+
+  const stem = await bounceSelectedTrack(projectFile)
+
+  expect(measureResidual(mixWithoutLatency, [stem])).toBeLessThan(1e-5)
+})

@@ -19,7 +19,11 @@ export const BOUNCE_TIMEOUT_MS = 180_000
 async function runArdourTool(tool: 'export' | 'lua', toolArguments: string[]) {
   const [installation] = await findInstallations()
   if (!installation) throw new Error('The bounce system tests need an installation of Ardour')
-  execFileSync(installation.command[0].replace(/lua$/, tool), toolArguments, { stdio: 'pipe' })
+  execFileSync(installation.command[0].replace(/lua$/, tool), toolArguments, {
+    // Leaves Ardour one DSP thread. With several, it has a rare use-after-free of its process graph.
+    env: { ...process.env, ARDOUR_CONCURRENCY: '2' },
+    stdio: 'pipe',
+  })
 }
 
 export function editProjectFile(

@@ -5,13 +5,6 @@ local session_directory, snapshot_name, preset_id, output_directory, output_name
 AudioEngine:set_backend("None (Dummy)", "", "")
 assert(load_session(session_directory, snapshot_name))
 
--- Ardour compensates the latency of a bus only if its signal reaches a playback port.
-local output = Session:master_out():output()
-for channel = 0, output:n_ports():n_audio() - 1 do
-  output:audio(channel):disconnect_all()
-  assert(output:audio(channel):connect("system:playback_1") == 0)
-end
-
 -- Plug-ins report their latency, and Ardour applies it, during the next audio cycles.
 local cycle_count, timeout_ms = 16, 300000
 assert(ARDOUR.LuaAPI.wait_for_process_callback(cycle_count, timeout_ms))

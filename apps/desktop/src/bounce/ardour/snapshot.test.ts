@@ -1,5 +1,5 @@
 import { planRounds } from './rounds'
-import { getRequiredPlugins } from './session/routes'
+import { findOutputPorts, getRequiredPlugins } from './session/routes'
 import { renderSnapshot } from './snapshot'
 import { createSession, loadSessionText } from './testing/projectFixture'
 
@@ -81,6 +81,15 @@ it.each([
   const { routes } = loadSnapshot({ masterPlugins: [COMPRESSOR] }, roundName)
 
   expect(getNames(routes.flatMap(getRequiredPlugins))).toEqual(expectedNames)
+})
+
+it('connects each output of the master to a playback port', () => {
+  const { routes } = loadSnapshot({}, 'Brass')
+
+  const ports = findOutputPorts(routes.find(({ kind }) => kind === 'master'))
+
+  const expectedPort = { children: [{ attributes: { other: 'system:playback_1' } }] }
+  expect(ports).toMatchObject([expectedPort, expectedPort])
 })
 
 it('clears a solo but keeps a mute', () => {

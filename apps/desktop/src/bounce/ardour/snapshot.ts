@@ -1,14 +1,14 @@
 import path from 'node:path'
 import type { Round, Stem } from './rounds'
 import type { MediaSource } from './session/media'
-import { findControls, findPluginProcessors } from './session/routes'
+import { findControls, findOutputPorts, findPluginProcessors } from './session/routes'
 import type { Session } from './session/session'
-import { findElements, renderEmptyElement, replaceElements, type XmlElement } from './session/xml'
+import { findElements, renderElement, replaceElements, type XmlElement } from './session/xml'
 import { traceStem } from './stemPath'
 
 /** Returns the project's XML, edited so that its master plays `round` from a scratch directory. */
 export function renderSnapshot(session: Session, round: Round): string {
-  const { root, text, media } = session
+  const { root, text, media, routes } = session
   const strips = [
     ...findElements(root, 'Routes', 'Route'),
     ...findElements(root, 'VCAManager', 'VCA'),
@@ -24,6 +24,8 @@ export function renderSnapshot(session: Session, round: Round): string {
 
   const replacements = new Map(removedElements.map((element) => [element, '']))
   media.sources.forEach((source) => replacements.set(source.element, renderSource(source)))
+  const masterPorts = routes.filter(({ kind }) => kind === 'master').flatMap(findOutputPorts)
+  masterPorts.forEach((port) => replacements.set(port, renderMasterPort(port)))
   return replaceElements(text, replacements)
 }
 
@@ -46,10 +48,19 @@ function findElementsOutsideStem({ routes, graph }: Session, stem: Stem): XmlEle
   ]
 }
 
+/**
+ * Ardour compensates the latency of a bus only if its signal reaches a playback port. The export
+ * script must not make this connection: changing one while the engine runs can crash Ardour.
+ */
+function renderMasterPort({ attributes }: XmlElement): string {
+  const connection = renderElement('Connection', { other: 'system:playback_1' })
+  return renderElement('Port', attributes, connection)
+}
+
 /** Audio is read in place, as an external file without the flags that allow writing or deleting. */
 function renderSource(source: MediaSource): string {
   const { attributes } = source.element
   return source.type === 'audio'
-    ? renderEmptyElement('Source', { ...attributes, origin: source.path ?? '', flags: '' })
-    : renderEmptyElement('Source', { ...attributes, name: getMidiCopyName(source) })
+    ? renderElement('Source', { ...attributes, origin: source.path ?? '', flags: '' })
+    : renderElement('Source', { ...attributes, name: getMidiCopyName(source) })
 }

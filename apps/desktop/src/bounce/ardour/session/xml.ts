@@ -59,11 +59,15 @@ export function replaceElements(text: string, replacements: Map<XmlElement, stri
   return parts.join('') + text.slice(index)
 }
 
-export function renderEmptyElement(name: string, attributes: XmlElement['attributes']): string {
+export function renderElement(
+  name: string,
+  attributes: XmlElement['attributes'],
+  content = '',
+): string {
   const renderedAttributes = Object.entries(attributes).map(
     ([key, value]) => `${key}="${escapeAttribute(value)}"`,
   )
-  return `<${name} ${renderedAttributes.join(' ')}/>`
+  return `<${name} ${renderedAttributes.join(' ')}>${content}</${name}>`
 }
 
 export function escapeAttribute(value: string): string {
