@@ -1,8 +1,11 @@
 import type { ArdourInstallation } from '@levare/desktop/src/bounce/ardour/installation'
 
 export type StandInOptions = {
-  /** The injected fault of each round, from 1. */
-  faults?: Record<number, 'stall' | 'crash' | 'truncation' | 'silence' | 'clipping'>
+  /** The injected fault of each round, from 1. A `transientCrash` ends only the first attempt. */
+  faults?: Record<
+    number,
+    'stall' | 'crash' | 'transientCrash' | 'truncation' | 'silence' | 'clipping'
+  >
   /** The exporter writes its process id to this file. */
   pidFile?: string
 }

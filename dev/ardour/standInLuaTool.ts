@@ -1,5 +1,5 @@
 // Imitates `ardour7-lua` running the engine's two scripts, with the faults of a real export.
-import { readFileSync, writeFileSync } from 'node:fs'
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { encodeWav } from './mediaFiles'
 import type { StandInOptions } from './standInInstallation'
@@ -11,6 +11,12 @@ function readNumber(file: string, pattern: RegExp): number {
   return Number(pattern.exec(readFileSync(file, 'utf8'))?.[1])
 }
 
+/** Counts the attempts in `file`, one byte each, and returns this attempt's number. */
+function countAttempt(file: string): number {
+  appendFileSync(file, '.')
+  return readFileSync(file).length
+}
+
 function exportMaster({ faults = {}, pidFile }: StandInOptions, scriptArguments: string[]) {
   const [directory = '', snapshotName, , outputDirectory = '', outputName = ''] = scriptArguments
   const snapshotFile = path.join(directory, `${snapshotName}.ardour`)
@@ -20,7 +26,9 @@ function exportMaster({ faults = {}, pidFile }: StandInOptions, scriptArguments:
     readNumber(snapshotFile, /superclocks-per-second="(\d+)"/)
 
   const fault = faults[Number(outputName.replace('round-', ''))]
-  const isIncomplete = fault === 'stall' || fault === 'crash' || fault === 'truncation'
+  const attemptNumber = countAttempt(path.join(directory, `${outputName}.attempts`))
+  const isCrashing = fault === 'crash' || (fault === 'transientCrash' && attemptNumber === 1)
+  const isIncomplete = isCrashing || fault === 'stall' || fault === 'truncation'
   const amplitude = fault === 'clipping' ? 1 : 0.5
   const wav = encodeWav({
     sampleRate,
@@ -33,7 +41,7 @@ function exportMaster({ faults = {}, pidFile }: StandInOptions, scriptArguments:
   if (pidFile) writeFileSync(pidFile, String(process.pid))
   writeFileSync(path.join(outputDirectory, `${outputName}.wav`), wav)
   if (fault === 'stall') setInterval(() => {}, 1_000)
-  if (fault === 'crash') process.exitCode = 134
+  if (isCrashing) process.exitCode = 134
 }
 
 const [options = '{}', script = '', ...scriptArguments] = process.argv.slice(2)

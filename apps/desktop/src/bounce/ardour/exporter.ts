@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { stat } from 'node:fs/promises'
+import { rm, stat } from 'node:fs/promises'
 import path from 'node:path'
 import { EXPORT_PRESET_ID } from './exportPreset'
 import type { Command } from './installation'
@@ -25,8 +25,19 @@ type Options = {
 export type ExporterResult =
   { status: 'finished' | 'failed' } | { status: 'stalled'; timeoutMs: number }
 
-/** Renders a snapshot's master to a WAV file. Settles only after the process has ended. */
+/**
+ * Renders a snapshot's master to a WAV file. Settles only after the process has ended. Ardour and
+ * plug-ins have rare crashes that do not repeat, so a failed process gets a second attempt.
+ */
 export async function runExporter(options: Options): Promise<ExporterResult> {
+  const result = await runAttempt(options)
+  if (result.status !== 'failed') return result
+
+  await rm(options.outputFile, { force: true })
+  return runAttempt(options)
+}
+
+async function runAttempt(options: Options): Promise<ExporterResult> {
   const { outputFile, signal, onProgress } = options
   signal.throwIfAborted()
 

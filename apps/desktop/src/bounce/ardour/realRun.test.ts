@@ -121,6 +121,14 @@ describe('a change after the preflight', () => {
 })
 
 describe('a faulty exporter', () => {
+  it('completes the run after a crash that does not repeat', async () => {
+    const { runExport, listOutputs } = await createRunFixture({ faults: { 2: 'transientCrash' } })
+
+    await runExport()
+
+    expect(listOutputs()).toEqual(['Cue_Brass.wav', 'Cue_Full Mix.wav', 'Cue_Strings.wav'])
+  })
+
   it.each(['crash', 'truncation'])('leaves only the finished files after a %s', async (fault) => {
     const { runExport, listOutputs } = await createRunFixture({ faults: { 2: fault } })
 
