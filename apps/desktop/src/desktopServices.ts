@@ -43,11 +43,15 @@ export function createDesktopServices(dataDirectory: string, dependencies: Servi
     generatePairingCode,
   })
 
-  const connectMidiPorts = () => midiPorts.connectPorts(getPreferences().midi)
   const midiScanTimer = setInterval(() => {
     // Without a MIDI system each scan prints a driver error, so only the user repeats it.
     if (midiPorts.getState().isAvailable) connectMidiPorts()
   }, MIDI_SCAN_INTERVAL_MS)
+
+  function connectMidiPorts() {
+    const { hasOutputChanged } = midiPorts.connectPorts(getPreferences().midi)
+    if (hasOutputChanged) hostServer.resendOutputs()
+  }
 
   function updatePreferences(changes: Partial<Preferences>): Preferences {
     const preferences = { ...getPreferences(), ...changes }

@@ -24,6 +24,19 @@ it('plays the default preset on the virtual port', async () => {
   })
 })
 
+it('sends the current values to a newly chosen MIDI output while the phone is still', async () => {
+  const desktop = await environment.startDesktop()
+  const phone = await pairTestPhone(desktop)
+  await phone.streamPose({ pitch: 0.5 })
+
+  desktop.services.updatePreferences({ midi: { outputPort: 'Loopback Port', inputPort: null } })
+
+  expect(desktop.midiDriver.sentMessages).toContainEqual({
+    portName: 'Loopback Port',
+    message: [0xb0, 1, 127],
+  })
+})
+
 it('sends the technique of a keyswitch to the phone', async () => {
   const desktop = await environment.startDesktop()
   desktop.services.updatePreferences({ articulationSets: [violins] })

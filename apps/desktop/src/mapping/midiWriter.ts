@@ -42,13 +42,17 @@ export function createMidiWriter(midiOutput: MidiOutput) {
     return sentStates.get(getTargetKey(target))?.level
   }
 
+  function sendValue(target: Target, value: number) {
+    for (const bytes of encodeValue(target, value)) midiOutput.send(bytes)
+  }
+
   function writeExactLevel(target: Target, level: number): boolean {
     const value = quantizeLevel(level, target)
     const quantizedLevel = value / getMaxValue(target)
     const sentLevel = getSentLevel(target)
     if (quantizedLevel === sentLevel) return false
 
-    for (const bytes of encodeValue(target, value)) midiOutput.send(bytes)
+    sendValue(target, value)
     const direction = sentLevel === undefined ? 0 : Math.sign(quantizedLevel - sentLevel)
     sentStates.set(getTargetKey(target), { level: quantizedLevel, direction })
     return true
@@ -65,5 +69,10 @@ export function createMidiWriter(midiOutput: MidiOutput) {
     return writeExactLevel(target, level)
   }
 
-  return { getSentLevel, writeLevel, writeExactLevel }
+  function resendLevel(target: Target) {
+    const level = getSentLevel(target)
+    if (level !== undefined) sendValue(target, quantizeLevel(level, target))
+  }
+
+  return { getSentLevel, writeLevel, writeExactLevel, resendLevel }
 }

@@ -95,6 +95,7 @@ export function createMotionMapper({ preset, midiOutput, onChange }: Options) {
       activeMappings.forEach(resetMapping)
       onChange()
     },
+    resendOutputs: () => activeMappings.forEach(({ target }) => writer.resendLevel(target)),
     setMode: (nextMode: MotionMode) => {
       if (nextMode === mode) return
       mode = nextMode

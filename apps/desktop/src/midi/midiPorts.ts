@@ -71,7 +71,7 @@ export function createMidiPorts(driver: MidiDriver, onMessage: (message: number[
   /** Opens the selected ports that are present. If the ports cannot be listed, nothing changes. */
   function connectPorts({ outputPort, inputPort }: MidiSettings) {
     const portNames = listPorts()
-    if (!portNames) return
+    if (!portNames) return { hasOutputChanged: false }
 
     // An instrument stays out of tune if its port is deselected or unplugged during a pitch bend.
     const previousPort = output.getPort()
@@ -82,7 +82,9 @@ export function createMidiPorts(driver: MidiDriver, onMessage: (message: number[
       output: output.connectPort(outputPort, portNames.outputs),
       input: input.connectPort(inputPort, portNames.inputs),
     }
-    if (output.getPort() !== previousPort) pitchBendTracker.getLastMessages().forEach(writeMessage)
+    const hasOutputChanged = output.getPort() !== previousPort
+    if (hasOutputChanged) pitchBendTracker.getLastMessages().forEach(writeMessage)
+    return { hasOutputChanged }
   }
 
   function writeMessage(message: number[]) {

@@ -42,6 +42,8 @@ export type HostServer = {
   revokePhone: (deviceId: string) => void
 
   setPreset: (preset: Preset) => void
+  /** Repeats the last value of each active mapping, for a MIDI port that has not received it. */
+  resendOutputs: () => void
   /** Computed on demand, so a display polls it at its own rate and adds nothing to a frame. */
   getMotionSnapshot: () => MotionSnapshot
 }

@@ -93,6 +93,7 @@ export function createHostServer(options: HostServerOptions): HostServer {
     getPairedPhones,
     revokePhone,
     setPreset: arbiter.setPreset,
+    resendOutputs: mapper.resendOutputs,
     getMotionSnapshot: () => ({
       ...mapper.getSnapshot(),
       deviceName: arbiter.getControllingDeviceName(),
