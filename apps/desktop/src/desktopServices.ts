@@ -2,6 +2,7 @@ import { createArticulationTracker } from './articulation/articulationTracker'
 import { createBounceController } from './bounce/bounceController'
 import type { BounceEngine } from './bounce/bounceEngine'
 import type { BounceSettings } from './bounce/bounceSettings'
+import { getControllers } from './mapping/midiWriter'
 import type { MidiDriver } from './midi/MidiDriver'
 import { createMidiPorts } from './midi/midiPorts'
 import { createHostServer } from './server/createHostServer'
@@ -53,6 +54,13 @@ export function createDesktopServices(dataDirectory: string, dependencies: Servi
     if (hasOutputChanged) hostServer.resendOutputs()
   }
 
+  /** A DAW that forwards a track also returns the mappings' own CCs, on any channel. */
+  function learnTrigger(signal?: AbortSignal) {
+    const mappings = getActivePreset(getPreferences()).mappings.filter(({ isMuted }) => !isMuted)
+    const mappedControllers = mappings.flatMap(({ target }) => getControllers(target))
+    return articulationTracker.waitForTrigger(signal, mappedControllers)
+  }
+
   function updatePreferences(changes: Partial<Preferences>): Preferences {
     const preferences = { ...getPreferences(), ...changes }
     settingsStore.updateSettings({ preferences })
@@ -81,6 +89,7 @@ export function createDesktopServices(dataDirectory: string, dependencies: Servi
     getPreferences,
     updatePreferences,
     connectMidiPorts,
+    learnTrigger,
     close,
   }
 }

@@ -51,6 +51,16 @@ it('sends the technique of a keyswitch to the phone', async () => {
   })
 })
 
+it('does not learn a mapping’s own CC that the DAW echoes', async () => {
+  const { services, midiDriver } = await environment.startDesktop()
+  const learnedEvent = services.learnTrigger()
+
+  midiDriver.receiveMessage([0xb3, 11, 90])
+  midiDriver.receiveMessage([0xb3, 32, 7])
+
+  expect((await learnedEvent).trigger).toEqual({ kind: 'cc', number: 32, value: 7 })
+})
+
 it('centers pitch bend before it closes the MIDI port', async () => {
   const desktop = await environment.startDesktop()
   const mapping = { ...DEFAULT_PRESET.mappings[0], target: { type: 'pitchBend', channel: 1 } }

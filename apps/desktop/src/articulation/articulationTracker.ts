@@ -62,10 +62,14 @@ export function createArticulationTracker(initialSets: ArticulationSet[]) {
     }
   }
 
-  async function waitForTrigger(signal?: AbortSignal): Promise<TriggerEvent> {
+  async function waitForTrigger(
+    signal?: AbortSignal,
+    ignoredControllers: number[] = [],
+  ): Promise<TriggerEvent> {
     const triggerEvents = on(events, 'trigger', { signal }) as AsyncIterable<[TriggerEvent]>
     let previous: Trigger | undefined
     for await (const [event] of triggerEvents) {
+      if (event.trigger.kind === 'cc' && ignoredControllers.includes(event.trigger.number)) continue
       if (!isPrefixTrigger(event.trigger, previous)) return event
       previous = event.trigger
     }

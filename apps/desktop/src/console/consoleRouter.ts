@@ -35,7 +35,7 @@ export const consoleRouter = router({
       ctx.articulationTracker.selectArticulation(input.setId, input.techniqueId),
     ),
   learnTrigger: procedure.subscription(async function* ({ ctx, signal }) {
-    yield await ctx.articulationTracker.waitForTrigger(signal)
+    yield await ctx.learnTrigger(signal)
   }),
 
   startPreflight: procedure

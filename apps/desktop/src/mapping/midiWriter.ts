@@ -16,6 +16,12 @@ export function getTargetKey(target: Target): number {
   return (target.channel << 8) | (target.type === 'pitchBend' ? 0xff : target.controller)
 }
 
+export function getControllers(target: Target): number[] {
+  if (target.type === 'pitchBend') return []
+  const { type, controller } = target
+  return type === 'cc14' ? [controller, controller + LSB_CONTROLLER_OFFSET] : [controller]
+}
+
 function encodeValue(target: Target, value: number): number[][] {
   const channelBits = target.channel - 1
   const msb = value >> 7
