@@ -1,5 +1,5 @@
 import { isIpv6Address } from '../connection/hostAddress'
-import type { ConnectionStatus, HostConnection } from '../connection/hostConnection'
+import type { HostConnection } from '../connection/hostConnection'
 import type { DiscoveredHost, HostBrowser } from './hostBrowser'
 import type { HostRegistry } from './hostRegistry'
 
@@ -33,14 +33,15 @@ export function createHostCoordinator({ hostRegistry, hostBrowser, connection }:
     if (hostId === id && (isRetrying || isAttemptOutdated)) connection.retryConnection()
   }
 
-  function recordConnectionStatus(status: ConnectionStatus, previousStatus: ConnectionStatus) {
+  function unpairRefusingHost() {
     const { hostId, lastError } = connection.state.getState()
-    if (hostId === null) return
+    if (hostId !== null && lastError === 'tokenRefused') hostRegistry.unpairHost(hostId)
+  }
 
-    if (lastError === 'tokenRefused') hostRegistry.unpairHost(hostId)
-    if (status === 'connected' || (status === 'reconnecting' && previousStatus === 'connected')) {
-      hostRegistry.updateHost(hostId, { lastSeen: new Date().toISOString() })
-    }
+  /** A host counts as seen at the start and at the end of its connection. */
+  function recordLastSeen(connectedHostId: string | null, previousHostId: string | null) {
+    const hostId = connectedHostId ?? previousHostId
+    if (hostId !== null) hostRegistry.updateHost(hostId, { lastSeen: new Date().toISOString() })
   }
 
   function connectToPreferredHost() {
@@ -61,7 +62,11 @@ export function createHostCoordinator({ hostRegistry, hostBrowser, connection }:
   }
 
   hostBrowser.events.on('resolved', followDiscoveredHost)
-  connection.state.subscribe(({ status }) => status, recordConnectionStatus)
+  connection.state.subscribe(({ status }) => status, unpairRefusingHost)
+  connection.state.subscribe(
+    ({ status, hostId }) => (status === 'connected' ? hostId : null),
+    recordLastSeen,
+  )
 
   return { connectToPreferredHost, forgetHost, forgetAllHosts }
 }

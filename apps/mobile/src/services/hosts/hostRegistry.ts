@@ -24,8 +24,8 @@ export function createHostRegistry({ hosts, tokenStorage }: Dependencies) {
   /** The favorite paired host, else the one seen most recently. */
   function findPreferredHost(): SavedHost | undefined {
     const pairedHosts = hosts.getValue().filter((host) => host.isPaired)
-    pairedHosts.sort((first, second) => Date.parse(second.lastSeen) - Date.parse(first.lastSeen))
-    return pairedHosts.find((host) => host.isFavorite) ?? pairedHosts[0]
+    pairedHosts.sort((first, second) => Date.parse(first.lastSeen) - Date.parse(second.lastSeen))
+    return pairedHosts.find((host) => host.isFavorite) ?? pairedHosts.at(-1)
   }
 
   function updateHost(hostId: string, changes: Partial<SavedHost>) {

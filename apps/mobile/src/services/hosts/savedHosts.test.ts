@@ -45,6 +45,16 @@ describe('at launch', () => {
   })
 })
 
+it('records a host as last seen when the connection moves to another', async () => {
+  const { getState } = await createTwoHostFixture()
+  await advanceTime(60_000)
+
+  getState('connection').connectToHost(STUDIO.id)
+
+  const laptop = getState('hosts').savedHosts.find(({ id }) => id === LAPTOP.id)
+  expect(laptop.lastSeen).toBe(new Date().toISOString())
+})
+
 describe('editing', () => {
   it('keeps one favorite, listed first', async () => {
     const { getState } = await createTwoHostFixture()
