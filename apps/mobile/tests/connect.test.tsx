@@ -73,6 +73,28 @@ it('renames a host without the outer spaces', async () => {
   expect(getButton(/^Room <B>,.*Connected/)).toBeOnTheScreen()
 })
 
+it('asks before closing the sheet with an edited name', async () => {
+  await launchPairedApp()
+  await selectHostOption('Rename')
+  await enterText('Name', 'Room B')
+
+  await pressButton('Close')
+
+  expect(screen.getByText('Save the new name?')).toBeOnTheScreen()
+})
+
+it('keeps the previous name when the edit is discarded', async () => {
+  await launchPairedApp()
+  await selectHostOption('Rename')
+  await enterText('Name', 'Room B')
+  await pressButton('Close')
+
+  await pressButton('Discard')
+
+  expect(screen.queryByLabelText('Name')).toBeNull()
+  expect(getButton(/^Studio Mac,/)).toBeOnTheScreen()
+})
+
 it('refuses an empty host name', async () => {
   await launchPairedApp()
 

@@ -85,6 +85,13 @@ export const connectStates: AppStates = {
     await app.pressButton('Rename')
     await app.expectText('Rename host')
   },
+  'unsaved name': async (app) => {
+    await openHostOptions(app)
+    await app.pressButton('Rename')
+    await app.page.getByRole('textbox', { name: 'Name' }).fill('Control room')
+    await app.pressButton('Close')
+    await app.expectText('Save the new name?')
+  },
   'forget confirmation': async (app) => {
     await openHostOptions(app)
     await app.pressButton('Forget')

@@ -1,6 +1,8 @@
+import { spacing } from '@levare/shared/theme'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { TextInput } from 'react-native'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useAppStore } from '../../hooks/useApplication'
 import type { SavedHost } from '../../stores/hostsStore'
 import { Button } from '../ui/Button'
@@ -19,7 +21,12 @@ export function RenameHostSheet({ host, onClose }: Props) {
   const renameHost = useAppStore('hosts', (state) => state.renameHost)
   const [name, setName] = useState(host.name)
   const [isSubmitted, setIsSubmitted] = useState(false)
+  const [hasTriedToClose, setHasTriedToClose] = useState(false)
   const isEmpty = name.trim() === ''
+  const isEdited = !isEmpty && name.trim() !== host.name
+  const isDiscardOffered = isEdited && hasTriedToClose
+
+  useAnnouncement(isDiscardOffered ? t('connect.rename.unsaved') : undefined)
 
   function submitName() {
     setIsSubmitted(true)
@@ -31,9 +38,10 @@ export function RenameHostSheet({ host, onClose }: Props) {
   return (
     <Sheet
       ref={sheetRef}
-      title={t('connect.rename.title')}
+      title={t(isDiscardOffered ? 'connect.rename.unsaved' : 'connect.rename.title')}
       initialFocusRef={inputRef}
       onClose={onClose}
+      onCloseAttempt={isEdited ? () => setHasTriedToClose(true) : undefined}
     >
       <TextField
         ref={inputRef}
@@ -47,7 +55,19 @@ export function RenameHostSheet({ host, onClose }: Props) {
         onChangeText={setName}
         onSubmitEditing={submitName}
       />
-      <Button variant="primary" label={t('connect.rename.save')} onPress={submitName} />
+      <View style={styles.actions}>
+        <Button variant="primary" label={t('connect.rename.save')} onPress={submitName} />
+        {isDiscardOffered && (
+          <Button
+            label={t('connect.rename.discard')}
+            onPress={() => sheetRef.current?.dismiss(onClose)}
+          />
+        )}
+      </View>
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+})

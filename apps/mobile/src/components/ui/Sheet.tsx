@@ -21,11 +21,21 @@ type Props = {
   initialFocusRef?: RefObject<TextInput | null>
   /** Called once the user has closed the sheet. It must unmount the sheet. */
   onClose: () => void
+  /** While this is set, the user cannot close the sheet, and each attempt calls it. */
+  onCloseAttempt?: () => void
   children: ReactNode
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ ref, title, overline, initialFocusRef, onClose, children }: Props) {
+export function Sheet({
+  ref,
+  title,
+  overline,
+  initialFocusRef,
+  onClose,
+  onCloseAttempt,
+  children,
+}: Props) {
   const { t } = useTranslation()
   const colors = useColors()
   // A dimmed dark screen is almost as dark as `background`, so the sheet is a step lighter there.
@@ -53,6 +63,7 @@ export function Sheet({ ref, title, overline, initialFocusRef, onClose, children
       detents={['auto']}
       initialDetentIndex={0}
       presentation="form"
+      dismissible={!onCloseAttempt}
       cornerRadius={radii.sheet}
       backgroundColor={backgroundColor}
       backgroundStyle={{ backgroundColor }}
@@ -66,6 +77,7 @@ export function Sheet({ ref, title, overline, initialFocusRef, onClose, children
       }}
       onDidPresent={() => initialFocusRef?.current?.focus()}
       onDidDismiss={handleDidDismiss}
+      onDismissAttempt={onCloseAttempt}
     >
       <ScrollView
         ref={scrollViewRef}
@@ -86,7 +98,7 @@ export function Sheet({ ref, title, overline, initialFocusRef, onClose, children
           <IconButton
             icon={XIcon}
             label={t('common.close')}
-            onPress={() => dismissSheet(onClose)}
+            onPress={onCloseAttempt ?? (() => dismissSheet(onClose))}
           />
         </View>
         {children}

@@ -48,6 +48,8 @@ export const connect: typeof english = {
     label: 'Name',
     empty: 'Gib einen Namen ein.',
     save: 'Speichern',
+    unsaved: 'Neuen Namen speichern?',
+    discard: 'Verwerfen',
   },
   forget: {
     title: '{{hostName}} entfernen?',

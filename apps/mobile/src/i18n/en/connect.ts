@@ -42,7 +42,14 @@ export const connect = {
     removeFavorite: 'Remove favorite',
     favoriteHint: 'Levare connects to your favorite at launch.',
   },
-  rename: { title: 'Rename host', label: 'Name', empty: 'Enter a name.', save: 'Save' },
+  rename: {
+    title: 'Rename host',
+    label: 'Name',
+    empty: 'Enter a name.',
+    save: 'Save',
+    unsaved: 'Save the new name?',
+    discard: 'Discard',
+  },
   forget: {
     title: 'Forget {{hostName}}?',
     message: 'To use it again, you’ll pair with a new code.',
