@@ -45,6 +45,20 @@ test('sets the export directory from a typed path', async ({ page, desktop, envi
     .toMatchObject({ exportDirectory })
 })
 
+test('sets a new directory as the export directory', async ({ page, desktop }) => {
+  await page.getByRole('button', { name: 'The project’s export folder' }).click()
+  await clickButtons(page, 'New folder')
+
+  await page.getByLabel('Name of the new folder').fill('Stems')
+  await clickButtons(page, 'Create folder')
+  await expect(page.getByLabel('Path', { exact: true })).toHaveValue(/Stems$/)
+  await clickButtons(page, 'Use this folder')
+
+  await expect
+    .poll(() => desktop.services.getPreferences().bounce.exportDirectory)
+    .toMatch(/Stems$/)
+})
+
 test('reports a typed path that does not exist', async ({ page, environment }) => {
   await page.getByRole('button', { name: 'Ardour project' }).click()
   await page.getByText('interchange').waitFor()

@@ -106,6 +106,13 @@ export const consoleStates: Record<string, (context: Context) => Promise<unknown
     await clickButton(context, 'plugins')
     await context.page.getByText(context.text.bounceSetup.exportDirectory.empty).waitFor()
   },
+  async 'new directory with an invalid name'(context) {
+    await consoleStates['export directory picker'](context)
+    await clickButton(context, context.text.pathDialog.newDirectory)
+    await context.page.getByLabel(context.text.pathDialog.newName).fill('Reel 1/2')
+    await context.page.keyboard.press('Enter')
+    await context.page.getByRole('alert').waitFor()
+  },
   'preflight running': (context) => startPreflight(context, 'stalledPreflight', 'Harp 2'),
   'preflight failed': (context) => startPreflight(context, 'failingPreflight', 'Strings.wav'),
   async 'preflight passed'(context) {

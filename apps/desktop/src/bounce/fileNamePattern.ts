@@ -9,7 +9,7 @@ const MAX_VALUE_BYTES = 100
 const TOKEN_PATTERN = /\{[^{}]*\}/g
 
 /** The characters that at least one of macOS, Windows and Linux forbids in a file name. */
-const RESERVED_CHARACTERS_PATTERN = /[<>:"/\\|?*\p{Cc}]/gu
+export const RESERVED_CHARACTERS_PATTERN = /[<>:"/\\|?*\p{Cc}]/gu
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i
 
 type FileNameValues = {

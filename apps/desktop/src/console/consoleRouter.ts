@@ -4,6 +4,7 @@ import { z } from 'zod'
 import type { DesktopServices } from '../desktopServices'
 import { preferencesSchema } from '../settings/settings'
 import { watchConsoleState } from './consoleState'
+import { createDirectory } from './createDirectory'
 import { listDirectory } from './listDirectory'
 
 export type HostEndpoint = { addresses: string[]; port: number; isLoopback: boolean }
@@ -16,6 +17,9 @@ export const consoleRouter = router({
   watchState: procedure.subscription(({ ctx, signal }) => watchConsoleState(ctx, signal)),
   getEndpoint: procedure.query(({ ctx }) => ctx.getEndpoint()),
   listDirectory: procedure.input(z.string()).query(({ input }) => listDirectory(input)),
+  createDirectory: procedure
+    .input(z.object({ parentDirectory: z.string(), name: z.string() }))
+    .mutation(({ input }) => createDirectory(input.parentDirectory, input.name)),
 
   updatePreferences: procedure
     .input(preferencesSchema.partial())

@@ -1,4 +1,5 @@
-import { ArrowUp, ChevronRight, FileMusic, Folder, House } from 'lucide-react'
+import { ArrowUp, ChevronRight, FileMusic, Folder, FolderPlus, House } from 'lucide-react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDirectoryListing } from '../../hooks/useDirectoryListing'
 import { getBaseName } from '../../lib/paths'
@@ -6,6 +7,7 @@ import { Button } from '../ui/Button'
 import { Dialog } from '../ui/Dialog'
 import { IconButton } from '../ui/IconButton'
 import { TextField } from '../ui/TextField'
+import { NewDirectoryForm } from './NewDirectoryForm'
 
 export type PathSetting = 'projectFile' | 'exportDirectory'
 
@@ -21,6 +23,7 @@ export function PathDialog({ setting, initialPath, onChoose, onClose }: Props) {
   const { t } = useTranslation()
   const { listing, error, isLoading, pathText, setPathText, openPath } =
     useDirectoryListing(initialPath)
+  const [isCreating, setIsCreating] = useState(false)
   const entries = listing?.entries.filter((entry) => entry.isDirectory || setting === 'projectFile')
   const parentDirectory = listing?.parentDirectory ?? null
 
@@ -59,6 +62,14 @@ export function PathDialog({ setting, initialPath, onChoose, onClose }: Props) {
           <p role="status" className="type-bodyEmphasis flex-1 truncate">
             {getBaseName(listing?.directory ?? '')}
           </p>
+          {setting === 'exportDirectory' && (
+            <IconButton
+              icon={FolderPlus}
+              label={t('pathDialog.newDirectory')}
+              disabled={!listing}
+              onClick={() => setIsCreating(true)}
+            />
+          )}
           <IconButton icon={House} label={t('pathDialog.home')} onClick={() => openPath('~')} />
         </div>
         {entries?.length === 0 ? (
@@ -87,7 +98,14 @@ export function PathDialog({ setting, initialPath, onChoose, onClose }: Props) {
           </ul>
         )}
       </div>
-      {setting === 'exportDirectory' && (
+      {isCreating && listing && (
+        <NewDirectoryForm
+          parentDirectory={listing.directory}
+          onCreated={openPath}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+      {setting === 'exportDirectory' && !isCreating && (
         <div className="dialog-actions">
           <Button onClick={() => choosePath('')}>{t('pathDialog.useDefault')}</Button>
           <Button

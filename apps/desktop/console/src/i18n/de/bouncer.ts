@@ -42,6 +42,12 @@ export const pathDialog: typeof english.pathDialog = {
   home: 'Persönlicher Ordner',
   notFound: 'Diesen Pfad gibt es nicht.',
   unreadable: 'Dieser Ordner lässt sich nicht lesen. Prüfe die Zugriffsrechte.',
+  newDirectory: 'Neuer Ordner',
+  newName: 'Name des neuen Ordners',
+  create: 'Ordner erstellen',
+  emptyName: 'Gib einen Namen ein.',
+  invalidName: 'Nicht erlaubt sind ein Punkt am Anfang und / \\ : * ? " < > |',
+  notCreated: 'Dieser Ordner ist schreibgeschützt oder enthält eine Datei mit diesem Namen.',
   useDefault: 'Ordner des Projekts nutzen',
   useDirectory: 'Diesen Ordner nutzen',
 }

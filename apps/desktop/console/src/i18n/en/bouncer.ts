@@ -41,6 +41,12 @@ export const pathDialog = {
   home: 'Home folder',
   notFound: 'There is nothing at this path.',
   unreadable: 'This folder cannot be read. Check its permissions.',
+  newDirectory: 'New folder',
+  newName: 'Name of the new folder',
+  create: 'Create folder',
+  emptyName: 'Enter a name.',
+  invalidName: 'A name cannot start with a dot or contain / \\ : * ? " < > |',
+  notCreated: 'This folder is read-only, or has a file of that name.',
   useDefault: 'Use the project’s folder',
   useDirectory: 'Use this folder',
 }
