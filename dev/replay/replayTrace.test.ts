@@ -19,7 +19,7 @@ it('replays quaternions in Sensor mode', () => {
 it('replays positions in AR mode', () => {
   expect(replayCsv(POSITION_CSV)).toMatchObject([
     { t: 0, mode: 'ar', ar: { x: 0, y: 0, z: 0, tracking: 'normal' } },
-    { t: 20.5, mode: 'ar', ar: { x: 0.125, y: 0, z: 0, tracking: 'normal' } },
+    { t: 20, mode: 'ar', ar: { x: 0.125, y: 0, z: 0, tracking: 'normal' } },
   ])
 })
 

@@ -32,7 +32,7 @@ export function createFrameSender(sendMessage: (message: PhoneMessage) => void) 
 
   /** Sends a data frame if the last control frame announced streaming. */
   function sendData(timestampMs: number, sensor?: SensorValues, ar?: ArValues) {
-    latestTimestampMs = Math.max(latestTimestampMs, timestampMs)
+    latestTimestampMs = Math.max(latestTimestampMs, Math.floor(timestampMs))
     if (!control?.isStreaming) return
     sendMessage({
       type: 'motion',

@@ -19,6 +19,14 @@ describe('data frames', () => {
     expect(Object.keys(getDataFrames().at(-1))).toEqual(['seq', 't', 'mode', ...valueKeys])
   })
 
+  it('carry their time in whole milliseconds', async () => {
+    const { device, getDataFrames } = await createStreamingFixture()
+
+    device.motionSensor.emitSample(createAttitudeSample({ pitch: 45 }, 10.218))
+
+    expect(getDataFrames()).toMatchObject([{ t: 10 }])
+  })
+
   it('leave during the sensor event, without a store update or a timer', async () => {
     const { device, getApplication, getDataFrames } = await createStreamingFixture()
     const handleUpdate = jest.fn()
