@@ -1,3 +1,4 @@
+import { REPLY_TIMEOUT_MS } from '../connection/hostSession'
 import { advanceTime, flushPromises, LAPTOP, STUDIO } from '../testing/applicationFixture'
 import { createBounceFixture, createJob, createRound } from '../testing/bounceFixture'
 
@@ -47,6 +48,33 @@ describe('starting', () => {
     await reportStates(createRound(1), createRound(2))
 
     expect(device.backgroundTask.isHeld()).toBe(true)
+  })
+})
+
+describe('when the phone is locked before the host answers "Start real run"', () => {
+  async function createLockedFixture() {
+    const fixture = await createBounceFixture()
+    await fixture.reportStates(createJob('preflightPassed'))
+    fixture.getState('bounce').startRun()
+    await flushPromises()
+    fixture.device.appState.setForeground(false)
+    return fixture
+  }
+
+  it('holds the task for the run', async () => {
+    const { device, reportStates } = await createLockedFixture()
+
+    await reportStates(createRound(1))
+
+    expect(device.backgroundTask.history).toEqual([{ isUserInitiated: true }])
+  })
+
+  it('releases the task if no answer arrives', async () => {
+    const { device } = await createLockedFixture()
+
+    await advanceTime(REPLY_TIMEOUT_MS)
+
+    expect(device.backgroundTask.isHeld()).toBe(false)
   })
 })
 

@@ -1,3 +1,4 @@
+import type { BounceJob } from '@levare/shared/protocol'
 import { Mutex } from 'async-mutex'
 import type { i18n as I18n } from 'i18next'
 import { shallow } from 'zustand/vanilla/shallow'
@@ -19,7 +20,7 @@ type Dependencies = {
   notificationPoster: NotificationPoster
 }
 
-/** Holds the background task exactly while a job is monitored, and shows its progress there. */
+/** Holds the background task while a job is monitored or a real run is requested, with its progress. */
 export function createBackgroundTaskHolder(dependencies: Dependencies) {
   const { i18n, backgroundTask, appState } = dependencies
   const { jobTracker, jobMonitor, bounceRequests, notificationPoster } = dependencies
@@ -46,8 +47,16 @@ export function createBackgroundTaskHolder(dependencies: Dependencies) {
     shownProgress = null
   }
 
-  async function applyMonitoredJob() {
-    const job = jobMonitor.state.getState().monitoredJob
+  /** A task can start only in the foreground, and the user may lock the phone before the host answers. */
+  function getRequestedRun(): BounceJob | null {
+    const { job } = jobTracker.state.getState()
+    const { pendingRequest } = bounceRequests.state.getState()
+    if (pendingRequest !== 'run' || job?.phase !== 'preflightPassed') return null
+    return { ...job, phase: 'runRunning', roundIndex: 0, percent: 0 }
+  }
+
+  async function applyCurrentJob() {
+    const job = jobMonitor.state.getState().monitoredJob ?? getRequestedRun()
     if (!job) return releaseTask()
 
     const progress = describeProgress(i18n, job)
@@ -61,10 +70,11 @@ export function createBackgroundTaskHolder(dependencies: Dependencies) {
 
   /** A call that the system rejects is repeated at the next update or return to the foreground. */
   function updateTask() {
-    mutex.runExclusive(applyMonitoredJob).catch(() => undefined)
+    mutex.runExclusive(applyCurrentJob).catch(() => undefined)
   }
 
   jobMonitor.state.subscribe(({ monitoredJob }) => monitoredJob, updateTask)
+  bounceRequests.state.subscribe(({ pendingRequest }) => pendingRequest, updateTask)
 
   return { updateTask }
 }
