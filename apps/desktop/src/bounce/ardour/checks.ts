@@ -57,8 +57,12 @@ export function checkPlugins(routes: Route[], installedIds?: Set<string>): Valid
   return createListResult({ id: 'plugins', status: 'fail', code: 'pluginsMissing' }, names)
 }
 
-export function checkMutes(routes: Route[]): ValidationResult {
-  const names = routes.filter(({ isMuted }) => isMuted).map(({ name }) => name)
+/** The master's mute silences every file, although a stem bypasses its plug-ins. */
+export function checkMutes({ routes }: Session, renderedRoutes: Route[]): ValidationResult {
+  const names = routes
+    .filter(({ isMuted }) => isMuted)
+    .filter((route) => route.kind === 'master' || renderedRoutes.includes(route))
+    .map(({ name }) => name)
   return createListResult({ id: 'mutedTracks', status: 'warn', code: 'tracksMuted' }, names)
 }
 

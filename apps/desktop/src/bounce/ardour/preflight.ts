@@ -55,7 +55,7 @@ export async function runPreflight(
   reportValidation(checks.checkTracks(kind, tracks, rounds))
   reportValidation(checks.checkMedia(session, renderedRoutes))
   reportValidation({ id: 'plugins', status: 'pending' })
-  reportValidation(checks.checkMutes(renderedRoutes))
+  reportValidation(checks.checkMutes(session, renderedRoutes))
   reportValidation(checks.checkSolos(session.routes))
   reportValidation(checks.checkRouting(session, tracks))
   reportValidation(checkOutputNames(stemNames, fileNames))

@@ -25,6 +25,16 @@ it('warns about a muted bus', async () => {
   expect(findings).toMatchObject([{ code: 'tracksMuted', params: { names: 'Brass' } }])
 })
 
+it('warns about a muted master in a Selection preflight', async () => {
+  const tracks = [{ name: 'Piano', isSelected: true }]
+  const { runPreflight, editProject } = await createProjectFixture({ tracks })
+  editProject((text) => text.replace(/(name="Master".*?name="mute".*?)value="0"/s, '$1value="1"'))
+
+  const { findings } = await runPreflight({ kind: 'selection' })
+
+  expect(findings).toMatchObject([{ code: 'tracksMuted', params: { names: 'Master' } }])
+})
+
 it('counts every affected track but lists only eight', async () => {
   const tracks = [...'ABCDEFGHIJ'].map((name) => ({ name, isMuted: true }))
   const { runPreflight } = await createProjectFixture({ tracks })
