@@ -5,6 +5,7 @@ import open from 'open'
 import { createArdourEngine } from './bounce/ardour/ardourEngine'
 import { parseArguments } from './cli/parseArguments'
 import { printStatus } from './cli/printStatus'
+import { waitForLauncher } from './cli/waitForLauncher'
 import { advertiseHost } from './discovery/advertiseHost'
 import { createRtMidiDriver } from './midi/rtMidiDriver'
 import { generatePairingCode } from './pairing/generatePairingCode'
@@ -16,6 +17,10 @@ function reportDiscoveryError(error: Error) {
   console.warn(`Discovery failed (${error.message}). Add this computer manually on the phone.`)
 }
 
+async function openInDefaultApp(target: string) {
+  await waitForLauncher(await open(target))
+}
+
 async function main() {
   const { shouldOpenConsole, ...options } = parseArguments(process.argv)
   const quitRequest = new Promise((resolve) => {
@@ -25,13 +30,16 @@ async function main() {
   const desktop = await startDesktop(options, {
     hostName: hostname().replace(/\..*/, ''),
     midiDriver: createRtMidiDriver(rtMidi, process.platform),
-    createBounceEngine: (getSettings) => createArdourEngine({ getSettings, openDirectory: open }),
+    createBounceEngine: (getSettings) =>
+      createArdourEngine({ getSettings, openDirectory: openInDefaultApp }),
     advertiseHost: (service) => advertiseHost({ ...service, onError: reportDiscoveryError }),
     generatePairingCode,
   })
   printStatus(desktop)
   if (shouldOpenConsole) {
-    open(desktop.consoleUrl).catch(() => console.warn(`Open ${desktop.consoleUrl} in a browser.`))
+    openInDefaultApp(desktop.consoleUrl).catch(() =>
+      console.warn(`Open ${desktop.consoleUrl} in a browser.`),
+    )
   }
 
   await quitRequest
