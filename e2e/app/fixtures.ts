@@ -2,6 +2,7 @@ import { startFakeHost } from '@levare/dev/fakehost/startFakeHost'
 import { servePreviewBuild } from '@levare/dev/preview/servePreviewBuild'
 import { test as base } from '@playwright/test'
 import { createAppDriver, type AppDriver } from './appDriver'
+import { installClock } from './clock'
 
 type Fixtures = {
   /** Opens a fresh install with its own fake host. The caller closes it. */
@@ -19,7 +20,7 @@ export const test = base.extend<Fixtures>({
         bounce: { speedFactor: 20 },
       })
       const page = await browser.newPage({ viewport: { width: 390, height: 844 } })
-      await page.clock.install()
+      await installClock(page)
       await page.goto(`${server.origin}/phone.html?insets&hostPort=${host.port}`)
       return createAppDriver(page, host)
     })

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@levare/mobile/src/services/bounce/bounceRequests'
 import type { AppDriver } from '../appDriver'
 import type { AppStates } from './AppStates'
 
@@ -37,6 +38,7 @@ export const bouncerStates: AppStates = {
   },
   'cancel confirmation': async (app) => {
     await stallRun(app)
+    await app.page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS)
     await app.pressButton('Cancel')
   },
   completed: (app) => runBounce(app, 'default', 'Bounce complete'),
@@ -52,12 +54,10 @@ export const bouncerStates: AppStates = {
     await app.expectText('The bounce was interrupted')
   },
   busy: async (app) => {
-    await app.openBouncer()
-    app.host.cutLink()
-    app.host.bounceEngine.setScenario('stalledPreflight')
-    app.host.bounceController.startPreflight('mainPresets')
-    await app.pressButton('Preflight Selection')
-    app.host.restoreLink()
+    await bouncerStates['preflight running'](app)
+    await app.controlPreview(({ application }) =>
+      application.stores.bounce.setState({ requestError: 'busy' }),
+    )
     await app.expectText('A bounce is already running')
   },
   'connection lost': async (app) => {

@@ -1,4 +1,5 @@
 import type { AppDriver } from '../appDriver'
+import { pauseClock } from '../clock'
 import type { AppStates } from './AppStates'
 
 /** Pins a step that otherwise ends by itself within seconds. */
@@ -34,7 +35,7 @@ export const pairingStates: AppStates = {
   },
   success: async (app) => {
     await app.openPairing()
-    await app.page.clock.pauseAt((await app.page.evaluate(() => Date.now())) + 2_000)
+    await pauseClock(app.page)
     await app.enterCode('123456')
     await app.expectText('Paired.')
     await app.page.clock.runFor(1_000)
