@@ -7,7 +7,7 @@ import { selectStyles } from '../../theme/styles'
 
 type Props = { isWide?: boolean; children: ReactNode }
 
-/** The centered column of a screen, clear of the status bar. The tab bar covers the bottom inset. */
+/** The centered column of a screen, clear of the status bar. */
 export function Screen({ isWide = false, children }: Props) {
   const insets = useSafeAreaInsets()
   const { hasSidebar } = useWindowClass()
@@ -16,7 +16,7 @@ export function Screen({ isWide = false, children }: Props) {
     <View
       style={[
         selectStyles(styles, 'screen', { wide: isWide, besideSidebar: hasSidebar }),
-        { paddingTop: insets.top, paddingBottom: hasSidebar ? insets.bottom : 0 },
+        { paddingTop: insets.top },
       ]}
     >
       {children}

@@ -1,6 +1,7 @@
 import { spacing } from '@levare/shared/theme'
 import { useState, type ReactNode } from 'react'
 import { ScrollView } from 'react-native'
+import { useBottomInset } from '../../hooks/useBottomInset'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 
 type Props = {
@@ -19,6 +20,7 @@ export function ScreenBody({
   children,
 }: Props) {
   const styles = useStyles()
+  const bottomInset = useBottomInset()
   const [height, setHeight] = useState(Infinity)
   const [contentHeight, setContentHeight] = useState(0)
   const [isScrolled, setIsScrolled] = useState(false)
@@ -38,10 +40,10 @@ export function ScreenBody({
         topEdge: isScrolled,
         bottomEdge: hasFooter && isOverflowing,
       })}
-      contentContainerStyle={selectStyles(styles, 'content', {
-        aboveFooter: hasFooter,
-        centered: isCentered,
-      })}
+      contentContainerStyle={[
+        selectStyles(styles, 'content', { centered: isCentered }),
+        { paddingBottom: hasFooter ? spacing.xs : spacing.lg + bottomInset },
+      ]}
     >
       {children}
     </ScrollView>
@@ -52,12 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
   body: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
   topEdge: { borderTopColor: colors.divider },
   bottomEdge: { borderBottomColor: colors.divider },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
-  aboveFooter: { paddingBottom: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   centered: { justifyContent: 'center' },
 }))

@@ -1,7 +1,7 @@
 import { spacing } from '@levare/shared/theme'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { useBottomInset } from '../../hooks/useBottomInset'
 import { ListCell } from './List'
 
 type Props<Item> = {
@@ -13,6 +13,7 @@ type Props<Item> = {
 
 export function VirtualList<Item>({ items, renderRow, scrollResetKey }: Props<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null)
+  const paddingBottom = spacing.lg + useBottomInset()
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
@@ -31,11 +32,7 @@ export function VirtualList<Item>({ items, renderRow, scrollResetKey }: Props<It
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-})
