@@ -1,18 +1,28 @@
 import { expect } from '@playwright/test'
 import { test } from './fixtures'
-import { startStreaming } from './states/motion'
+import { motionStates, startStreaming } from './states/motion'
+import { applyVariant } from './variants'
+
+function measureScrollRange(app) {
+  const scrollView = app.page.getByRole('radiogroup').locator('../..')
+  return scrollView.evaluate((element) => element.scrollHeight - element.clientHeight)
+}
 
 for (const mode of ['Sensor', 'AR', 'Combo']) {
   test(`${mode} mode fits 390 × 844 without scrolling`, async ({ app }) => {
     await startStreaming(app, mode)
 
-    const scrollView = app.page.getByRole('radiogroup').locator('../..')
-
-    await expect
-      .poll(() => scrollView.evaluate((element) => element.scrollHeight - element.clientHeight))
-      .toBe(0)
+    await expect.poll(() => measureScrollRange(app)).toBe(0)
   })
 }
+
+test('the hold pad fits 320 × 568 in Combo mode without scrolling', async ({ app }) => {
+  await motionStates['hold pad idle'](app)
+
+  await applyVariant(app, { model: 'smallPhone', colorScheme: 'light', language: 'de' })
+
+  await expect.poll(() => measureScrollRange(app)).toBe(0)
+})
 
 test('the streaming button stays in place when a notice appears', async ({ app }) => {
   await startStreaming(app)

@@ -4,6 +4,7 @@ const SIDEBAR_MIN_WIDTH = 700
 const TWO_PANE_MIN_WIDTH = 1000
 const NARROW_MAX_WIDTH = 359
 const SHORT_MAX_HEIGHT = 699
+const VERY_SHORT_MAX_HEIGHT = 599
 const LARGE_TEXT_MIN_SCALE = 1.3
 
 export type WindowClass = ReturnType<typeof useWindowClass>
@@ -18,6 +19,7 @@ export function useWindowClass() {
     isNarrow: width <= NARROW_MAX_WIDTH,
     /** Large text leaves as little room as a short window. */
     isShort: height <= SHORT_MAX_HEIGHT || hasLargeText,
+    isVeryShort: height <= VERY_SHORT_MAX_HEIGHT,
     hasLargeText,
   }
 }

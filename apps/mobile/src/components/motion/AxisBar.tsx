@@ -6,12 +6,15 @@ import { axisAppearances, type Axis } from '../../theme/axes'
 import { createThemedStyles } from '../../theme/styles'
 import { useColors } from '../../theme/useColors'
 import { getDeflection } from './deflection'
+import { INACTIVE_METER_STYLE, useLiveSources } from './useLiveSources'
 
 type Props = { axis: Axis; reading: SharedValue<MotionReading> }
 
 export function AxisBar({ axis, reading }: Props) {
   const styles = useStyles()
   const colors = useColors()
+  const { hasAttitude, hasPosition } = useLiveSources()
+  const isLive = axisAppearances[axis].isPosition ? hasPosition : hasAttitude
 
   // The fill is the right half of a layer scaled about its center, so a negative value mirrors it.
   const layerStyle = useAnimatedStyle(() => ({
@@ -19,7 +22,7 @@ export function AxisBar({ axis, reading }: Props) {
   }))
 
   return (
-    <View style={styles.track}>
+    <View style={[styles.track, !isLive && INACTIVE_METER_STYLE]}>
       <Animated.View testID={`${axis}-bar`} style={[styles.layer, layerStyle]}>
         <View style={[styles.fill, { backgroundColor: colors[axisAppearances[axis].color] }]} />
       </Animated.View>

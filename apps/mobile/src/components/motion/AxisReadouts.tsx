@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useAppStore } from '../../hooks/useApplication'
 import { useDecimalFormat } from '../../hooks/useDecimalFormat'
 import { axisAppearances, type Axis } from '../../theme/axes'
 import { NO_BREAK_SPACE, NO_VALUE, Text } from '../ui/Text'
+import { useLiveSources } from './useLiveSources'
 import { useSampledReading } from './useReading'
 
 type Props = { axes: readonly Axis[] }
@@ -20,11 +20,7 @@ export function AxisReadouts({ axes }: Props) {
   const { t } = useTranslation()
   const decimalFormat = useDecimalFormat()
   const reading = useSampledReading()
-  const hasAttitude = useAppStore('motion', (state) => state.sensorStatus === 'active')
-  const hasPosition = useAppStore(
-    'motion',
-    ({ arStatus }) => arStatus === 'tracking' || arStatus === 'lost',
-  )
+  const { hasAttitude, hasPosition } = useLiveSources()
 
   return axes.map((axis) => {
     const { isPosition } = axisAppearances[axis]

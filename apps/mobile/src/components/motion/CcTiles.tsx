@@ -1,10 +1,10 @@
-import { radii, spacing } from '@levare/shared/theme'
+import { spacing } from '@levare/shared/theme'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useAppStore } from '../../hooks/useApplication'
 import { useWindowClass } from '../../hooks/useWindowClass'
-import { createThemedStyles, selectStyles } from '../../theme/styles'
-import { Text } from '../ui/Text'
+import { selectStyles } from '../../theme/styles'
+import { Placeholder } from '../ui/Placeholder'
 import { getCcLayout } from './ccLayout'
 import { CC_TILE_HEIGHT, CcTile } from './CcTile'
 
@@ -13,19 +13,11 @@ const SCROLLING_COLUMN_WIDTH = 150
 
 export function CcTiles() {
   const { t } = useTranslation()
-  const styles = useStyles()
   const tileCount = useAppStore('performance', (state) => state.ccValues.length)
   const { shape, columnCount, isScrolling } = getCcLayout(tileCount, useWindowClass())
 
-  if (tileCount === 0) {
-    return (
-      <View style={styles.placeholder}>
-        <Text variant="detail" color="textSubtle" isCentered>
-          {t('motion.cc.empty')}
-        </Text>
-      </View>
-    )
-  }
+  if (tileCount === 0)
+    return <Placeholder message={t('motion.cc.empty')} minHeight={CC_TILE_HEIGHT} />
 
   const rowCount = Math.ceil(tileCount / columnCount)
 
@@ -68,7 +60,7 @@ export function CcTiles() {
   )
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },
@@ -76,13 +68,4 @@ const useStyles = createThemedStyles((colors) => ({
   filling: { flexGrow: 1 },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { paddingHorizontal: spacing.lg },
-  placeholder: {
-    minHeight: CC_TILE_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radii.control,
-    borderColor: colors.textSubtle,
-  },
-}))
+})

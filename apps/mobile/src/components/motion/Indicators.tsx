@@ -7,16 +7,18 @@ import type { MotionReading } from '../../stores/motionStore'
 import { selectStyles } from '../../theme/styles'
 import { AttitudeIndicator } from './AttitudeIndicator'
 import { PositionIndicator } from './PositionIndicator'
+import { INACTIVE_METER_STYLE, useLiveSources } from './useLiveSources'
 
 type Props = { mode: MotionMode; reading: SharedValue<MotionReading> }
 
 /** Below this size the indicators are omitted, which leaves the room to the bars and CC values. */
-const MIN_SIZE = 56
+const MIN_SIZE = 48
 const MAX_SIZE = 480
 const BOTTOM_MARGIN = spacing.md
 
 /** Takes the height that the rest of the screen leaves, and fits the mode's indicators into it. */
 export function Indicators({ mode, reading }: Props) {
+  const { hasAttitude, hasPosition } = useLiveSources()
   const [bounds, setBounds] = useState({ width: 0, height: 0 })
   const indicatorCount = mode === 'combo' ? 2 : 1
   const isStacked = bounds.height > bounds.width
@@ -35,8 +37,16 @@ export function Indicators({ mode, reading }: Props) {
     >
       {size >= MIN_SIZE && (
         <View style={selectStyles(styles, 'group', { stacked: isStacked })}>
-          {mode !== 'ar' && <AttitudeIndicator size={size} reading={reading} />}
-          {mode !== 'sensor' && <PositionIndicator size={size} reading={reading} />}
+          {mode !== 'ar' && (
+            <View style={!hasAttitude && INACTIVE_METER_STYLE}>
+              <AttitudeIndicator size={size} reading={reading} />
+            </View>
+          )}
+          {mode !== 'sensor' && (
+            <View style={!hasPosition && INACTIVE_METER_STYLE}>
+              <PositionIndicator size={size} reading={reading} />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -44,7 +54,8 @@ export function Indicators({ mode, reading }: Props) {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1 },
+  // For one frame after a resize, the indicators still have their previous size.
+  area: { flexGrow: 1, overflow: 'hidden' },
   // Out of flow, so that the indicators' size never feeds back into the measured height.
   group: {
     position: 'absolute',

@@ -24,7 +24,7 @@ export function BracketFrame({ color = 'warning', style, children, ...viewProps 
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  bracket: { position: 'absolute', width: spacing.xl, height: spacing.xl },
+  bracket: { position: 'absolute', width: spacing.xl, height: spacing.xl, maxHeight: '36%' },
   topLeft: { top: 0, left: 0, borderTopWidth: OUTLINE_WIDTH, borderLeftWidth: OUTLINE_WIDTH },
   topRight: { top: 0, right: 0, borderTopWidth: OUTLINE_WIDTH, borderRightWidth: OUTLINE_WIDTH },
   bottomLeft: {

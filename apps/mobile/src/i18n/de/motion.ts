@@ -9,9 +9,9 @@ export const motion: typeof english = {
   resume: 'Streaming fortsetzen',
   useAr: 'AR verwenden',
   recenter: 'Zentrieren',
-  holdToSend: 'Nur bei Halten',
+  holdToSend: 'Haltemodus',
   pad: { idle: 'Zum Senden hier halten', held: 'Sendet' },
-  articulation: { label: 'Artikulation', empty: 'Keine Spieltechnik' },
+  articulation: { label: 'Artikulation', empty: 'Noch keine' },
   cc: {
     number: 'CC {{cc}}',
     empty: 'Hier erscheinen die am Rechner zugewiesenen CCs.',
@@ -28,7 +28,7 @@ export const motion: typeof english = {
     },
     ar: {
       starting: 'AR startet. Richte die Kamera auf deinen Tisch oder dein Keyboard.',
-      lost: 'Tracking verloren – langsamer, mehr Licht',
+      lost: 'Tracking verloren – langsam bewegen, für mehr Licht sorgen',
       cameraUnavailable: 'Eine andere App verwendet die Kamera.',
       sessionFailed: 'Das AR-Tracking ließ sich nicht starten.',
     },
