@@ -1,4 +1,5 @@
 import { splitByMatches } from '@levare/shared/job'
+import { WrappingName } from './WrappingName'
 
 type Props = { text: string; query: string }
 
@@ -11,7 +12,7 @@ export function HighlightedText({ text, query }: Props) {
             {part.text}
           </mark>
         ) : (
-          part.text
+          <WrappingName key={index} name={part.text} />
         ),
       )}
     </span>

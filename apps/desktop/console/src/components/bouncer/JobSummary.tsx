@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next'
 import { useHostState } from '../../stores/consoleStore'
 import { BracketFrame } from '../ui/BracketFrame'
 import { JobProgress } from './JobProgress'
+import { WrappingName } from './WrappingName'
 
 type Props = { job: BounceJob }
 
@@ -39,7 +40,7 @@ export function JobSummary({ job }: Props) {
           <p>{getJobDetail(i18n, job, validations, job.roundCount)}</p>
           {job.projectSavedAt && (
             <p className="mt-2 text-textSubtle">
-              {job.projectName} ·{' '}
+              <WrappingName name={job.projectName ?? ''} /> ·{' '}
               {t('job.projectSaved', { time: formatTime(job.projectSavedAt, i18n.language) })}
             </p>
           )}
