@@ -38,7 +38,10 @@ export const pairingStates: AppStates = {
     await pauseClock(app.page)
     await app.enterCode('123456')
     await app.expectText('Paired.')
-    await app.page.clock.runFor(1_000)
+    // The staggered shapes start to move at the first frame after their delay.
+    await app.page.clock.runFor(300)
+    await app.page.evaluate(() => new Promise(requestAnimationFrame))
+    await app.page.clock.runFor(700)
   },
   'connection lost': async (app) => {
     await app.openPairing()
