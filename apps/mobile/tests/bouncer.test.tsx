@@ -108,6 +108,17 @@ it('reports that the export directory could not be opened', async () => {
   expect(await findText(/^Levare Desktop couldn’t open it/)).toBeOnTheScreen()
 })
 
+it('opens the export directory after a completed run', async () => {
+  await launchAfterPreflight()
+  await startRealRun()
+  await advanceRounds(5)
+  await findText('Bounce complete')
+
+  await pressButton('Open export folder on Mac')
+
+  expect(await findText('Opened on the Mac.')).toBeOnTheScreen()
+})
+
 it('does not take the second tap on "Start real run" for Cancel', async () => {
   await launchAfterPreflight()
 

@@ -77,9 +77,9 @@ export const bouncerStates: AppStates = {
     await stallRun(app)
   },
   'export directory opened': async (app) => {
-    await app.openBouncer()
+    await bouncerStates.completed(app)
     await app.pressButton('Open export folder on Mac')
-    await app.pinButton(/Opened on the Mac/)
+    await app.expectText('Opened on the Mac')
   },
   'export directory failed': async (app) => {
     app.host.bounceEngine.setCanOpenExportDirectory(false)

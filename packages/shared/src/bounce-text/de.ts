@@ -36,11 +36,13 @@ export const germanBounceText: typeof englishBounceText = {
       '{{fileName}} stammt aus Ardour 5 oder älter. Speichere das Projekt in einem aktuellen Ardour.',
     projectTooLarge:
       '{{fileName}} überschreitet die Grenze von {{maxMegabytes}} MB für Projektdateien.',
-    rangeMissing: 'Setze in Ardour den Start- und Endmarker des Projekts und speichere.',
+    rangeMissing: 'Setze in Ardour den Start- und Endmarker und speichere das Projekt.',
     rangeTooLong:
-      '{{minutes}} Minuten passen nicht in eine WAV-Datei. Verschiebe in Ardour den Endmarker und speichere.',
-    noTracks: 'Keine Spur erreicht den Master. Verbinde die Spuren in Ardour und speichere.',
-    nothingSelected: 'Es ist nichts ausgewählt. Wähle in Ardour Spuren aus und speichere.',
+      '{{minutes}} Minuten passen nicht in eine WAV-Datei. Verschiebe in Ardour den Endmarker und speichere das Projekt.',
+    noTracks:
+      'Keine Spur erreicht den Master. Verbinde die Spuren in Ardour und speichere das Projekt.',
+    nothingSelected:
+      'Es ist nichts ausgewählt. Wähle in Ardour Spuren aus und speichere das Projekt.',
     mediaMissing_one: '{{names}} fehlt. Schließe das Laufwerk an oder suche die Datei in Ardour.',
     mediaMissing_other:
       '{{count}} Dateien fehlen. Schließe das Laufwerk an oder suche sie in Ardour: {{names}}',

@@ -47,7 +47,7 @@ export const germanJobText: typeof englishJobText = {
     underOneMinute: 'Gleich fertig',
     minutesLeft: 'Noch etwa {{minutes, number}} Min.',
   },
-  projectSaved: 'Gespeichert: {{time}}',
+  projectSaved: 'Projektstand: {{time}}',
   validations: {
     title: 'Prüfungen',
     counts: {
@@ -63,8 +63,8 @@ export const germanJobText: typeof englishJobText = {
     showAll: 'Alle {{fileCount, number}} Dateien',
   },
   actions: {
-    mainPresets: 'Preflight: Main\u00a0Presets',
-    selection: 'Preflight: Auswahl',
+    mainPresets: 'Preflight Main\u00a0Presets',
+    selection: 'Preflight Auswahl',
     run: 'Export starten',
     cancel: 'Abbrechen',
   },

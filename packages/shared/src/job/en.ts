@@ -46,7 +46,7 @@ export const englishJobText = {
     underOneMinute: 'Under a minute left',
     minutesLeft: 'About {{minutes, number}} min left',
   },
-  projectSaved: 'Saved {{time}}',
+  projectSaved: 'Project saved {{time}}',
   validations: {
     title: 'Validations',
     counts: {
@@ -62,7 +62,7 @@ export const englishJobText = {
     showAll: 'All {{fileCount, number}} files',
   },
   actions: {
-    mainPresets: 'Preflight Main Presets',
+    mainPresets: 'Preflight Main\u00a0Presets',
     selection: 'Preflight Selection',
     run: 'Start real run',
     cancel: 'Cancel',

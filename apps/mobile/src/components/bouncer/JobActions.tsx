@@ -8,9 +8,7 @@ import { Button } from '../ui/Button'
 import { ConfirmationSheet } from '../ui/ConfirmationSheet'
 import { CircleAlertIcon, XIcon } from '../ui/icons'
 import { Notice } from '../ui/Notice'
-import { PreflightButtons, RunButton } from './StartButtons'
-
-type Props = { hasPreflightButtons: boolean }
+import { PinnedStartButtons } from './StartButtons'
 
 function CancelButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation()
@@ -34,7 +32,7 @@ function CancelButton({ onPress }: { onPress: () => void }) {
   )
 }
 
-export function JobActions({ hasPreflightButtons }: Props) {
+export function JobActions() {
   const { t } = useTranslation()
   const { job, isCurrent, requestError, cancelJob, dismissRequestError } = useAppStore(
     'bounce',
@@ -62,10 +60,7 @@ export function JobActions({ hasPreflightButtons }: Props) {
             onPress={job?.phase === 'runRunning' ? () => setIsConfirmingCancel(true) : cancelJob}
           />
         ) : (
-          <>
-            {hasPreflightButtons && <PreflightButtons />}
-            <RunButton />
-          </>
+          <PinnedStartButtons />
         )}
       </ScreenFooter>
       {isConfirmingCancel && (

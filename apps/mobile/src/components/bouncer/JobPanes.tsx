@@ -1,4 +1,5 @@
 import { isRunningPhase } from '@levare/shared/protocol'
+import { useTranslation } from 'react-i18next'
 import { useAppStore } from '../../hooks/useApplication'
 import { useWindowClass } from '../../hooks/useWindowClass'
 import { ConnectionNotice } from '../connection/ConnectionNotice'
@@ -10,10 +11,11 @@ import { JobResults } from './JobResults'
 import { JobSummary } from './JobSummary'
 import { NoJobSummary } from './NoJobSummary'
 import { NotificationsNotice } from './NotificationsNotice'
-import { PreflightButtons } from './StartButtons'
+import { UnpinnedStartButtons } from './StartButtons'
 import { ValidationsSection } from './ValidationsSection'
 
 export function JobPanes() {
+  const { t } = useTranslation()
   const { hasTwoPanes, hasLargeText } = useWindowClass()
   const job = useAppStore('bounce', (state) => state.job)
 
@@ -22,16 +24,17 @@ export function JobPanes() {
       <Pane>
         {/* The key scrolls back to the summary when the phase changes. */}
         <ScreenBody key={job?.phase} hasFooter>
-          <ConnectionNotice />
+          <ConnectionNotice
+            consequence={job?.phase === 'runRunning' ? t('bouncer.runsWithoutPhone') : undefined}
+          />
           {job ? <JobSummary job={job} /> : <NoJobSummary />}
           <NotificationsNotice />
           {job && <ValidationsSection phase={job.phase} />}
-          {/* With large text, pinning these too would leave no room for the result. */}
-          {hasLargeText && !isRunningPhase(job?.phase) && <PreflightButtons />}
+          {hasLargeText && !isRunningPhase(job?.phase) && <UnpinnedStartButtons />}
           {!job && <BounceKindsSection />}
           {!hasTwoPanes && <JobResults job={job} />}
         </ScreenBody>
-        <JobActions hasPreflightButtons={!hasLargeText} />
+        <JobActions />
       </Pane>
       {hasTwoPanes && (
         <Pane>

@@ -1,6 +1,7 @@
 import { MIN_TOUCH_TARGET, spacing, type ColorToken, type TextVariant } from '@levare/shared/theme'
 import type { ReactNode } from 'react'
 import { Pressable, View, type AccessibilityProps } from 'react-native'
+import { useWindowClass } from '../../hooks/useWindowClass'
 import { createThemedStyles, selectStyles } from '../../theme/styles'
 import { Text } from './Text'
 
@@ -34,10 +35,12 @@ export function ListRow({
   ...accessibilityProps
 }: Props) {
   const styles = useStyles()
+  // With large text a detail can fill the screen, and a centered icon would be out of view.
+  const isLeadingAtTop = useWindowClass().hasLargeText && detail !== undefined
 
   const content = (
     <>
-      {leading}
+      {leading && <View style={isLeadingAtTop && styles.topLeading}>{leading}</View>}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant={titleVariant} color={titleColor} style={styles.shrinking}>
@@ -92,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   pressable: { minHeight: MIN_TOUCH_TARGET + spacing.xs },
   pressed: { backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.5 },
+  topLeading: { alignSelf: 'flex-start', paddingTop: spacing.sm },
   texts: { flex: 1, gap: 2, paddingVertical: 2 },
   titleLine: {
     flexDirection: 'row',

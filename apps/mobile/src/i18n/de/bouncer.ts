@@ -6,10 +6,8 @@ export const bouncer: typeof english = {
     message:
       'Kopple deinen Rechner, um ein Projekt zu prüfen, Stems zu exportieren und jeden Durchgang zu verfolgen.',
   },
-  noOutputs: {
-    title: 'Noch keine Dateien.',
-    message: 'Nach dem Preflight stehen hier die Dateinamen.',
-  },
+  noOutputs: 'Nach dem Preflight stehen hier die Dateinamen.',
+  runsWithoutPhone: 'Ein Bounce läuft auch ohne Verbindung weiter.',
   kindsLabel: 'Das kannst du bouncen',
   exportDirectory: {
     open: 'Exportordner am Mac öffnen',

@@ -3,7 +3,8 @@ export const bouncer = {
     title: 'Bounce from any room.',
     message: 'Pair with your desktop to check a project, export its stems and follow every round.',
   },
-  noOutputs: { title: 'No files yet.', message: 'File names appear here after the preflight.' },
+  noOutputs: 'File names appear here after the preflight.',
+  runsWithoutPhone: 'A lost connection doesn’t stop a bounce.',
   kindsLabel: 'What you can bounce',
   exportDirectory: {
     open: 'Open export folder on Mac',
