@@ -33,7 +33,8 @@ export async function runJobProcess(
   signal.throwIfAborted()
 
   const child = fork(ENTRY_FILE, {
-    execArgv: ['--require', require.resolve('tsx/cjs')],
+    // V8's parallel garbage collection would occupy every core for milliseconds, and delay MIDI.
+    execArgv: ['--v8-pool-size=1', '--require', require.resolve('tsx/cjs')],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   })
   // A bounce yields the CPU to MIDI and to the open DAW. Set before the child starts its threads

@@ -36,11 +36,11 @@ export async function readSessionFile(file: string): Promise<SessionFile> {
 }
 
 /**
- * Cue slots hold about half of a project's attributes, and no check reads them. Spaces take their
- * place, so that every other element keeps its indexes.
+ * Empty cue slots and automation lanes hold over half of a project's attributes, and no check reads
+ * them. Spaces replace them, so that every other element keeps its indexes.
  */
-function blankCueSlots(text: string): string {
-  return text.replace(/<Trigger [^<>]*\/>/g, (cueSlot) => ' '.repeat(cueSlot.length))
+function blankUnusedElements(text: string): string {
+  return text.replace(/<(?:Trigger|AutomationList) [^<>]*\/>/g, ({ length }) => ' '.repeat(length))
 }
 
 /** Returns the `Session` element. */
@@ -48,7 +48,7 @@ export function parseSessionFile(file: Pick<SessionFile, 'path' | 'text'>): XmlE
   const params = { fileName: path.basename(file.path) }
   let document: XmlElement
   try {
-    document = parseXml(blankCueSlots(file.text))
+    document = parseXml(blankUnusedElements(file.text))
   } catch (cause) {
     const isSession = file.text === '' || /<Session\s/.test(file.text)
     throw new BounceError(
