@@ -1,6 +1,7 @@
 import type { Quaternion, Vector3 } from '../../device/motionSources'
 
 const BLEND_START_RAD = (55 * Math.PI) / 180
+const BLEND_START_COSINE = Math.cos(BLEND_START_RAD)
 const BLEND_END_RAD = (80 * Math.PI) / 180
 const MAX_SQUARED_NORM_ERROR = 0.1
 
@@ -44,6 +45,9 @@ export function computeAttitude(
   const pitch = Math.asin(clampToUnit(up.y))
   const roll = Math.atan2(-up.x, up.z)
   const yaw = -Math.atan2(2 * (w * z - x * y), 1 - 2 * (x * x + z * z))
+
+  // The weight below would be 0.
+  if (up.z >= BLEND_START_COSINE) return { pitch, roll, yaw }
 
   const tilt = Math.acos(clampToUnit(up.z))
   const tiltDirection = Math.atan2(-up.x, up.y)
