@@ -1,5 +1,6 @@
 const nodeProject = {
   testEnvironment: 'node',
+  globalSetup: '<rootDir>/apps/desktop/jest.globalSetup.js',
   transform: {
     '\\.m?[jt]s$': [
       'babel-jest',

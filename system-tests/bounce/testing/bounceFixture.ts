@@ -111,7 +111,7 @@ export function hashDirectory(directory: string) {
 }
 
 /** Rejects with the job's messages if it fails instead. */
-async function waitForPhase(store, expectedPhase: string) {
+export async function waitForPhase(store, expectedPhase: string) {
   const state = await waitForState(store, ({ job }) =>
     [expectedPhase, 'preflightFailed', 'error'].includes(job?.phase),
   )

@@ -1,14 +1,14 @@
 import { once } from 'node:events'
 import { createServer, type IncomingMessage } from 'node:http'
 import type { AddressInfo } from 'node:net'
-import path from 'node:path'
 import { applyWSSHandler } from '@trpc/server/adapters/ws'
 import sirv from 'sirv'
 import { WebSocketServer } from 'ws'
+import { resolvePackagePath } from '../resolvePackagePath'
 import { consoleRouter, type ConsoleContext } from './consoleRouter'
 
 const LOOPBACK_ADDRESS = '127.0.0.1'
-const ASSET_DIRECTORY = path.join(__dirname, '../../console/dist')
+const ASSET_DIRECTORY = resolvePackagePath('console/dist')
 const CONTENT_SECURITY_POLICY = "default-src 'self'; frame-ancestors 'none'"
 
 /** The Host check stops DNS rebinding. The Origin check stops other pages in the same browser. */

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import path from 'node:path'
+import { resolvePackagePath } from '../resolvePackagePath'
 
 /** The command line of the real entry point, on ports that the system assigns. */
 export function getDesktopCommand(dataDirectory: string, bindAddress = '127.0.0.1'): string[] {
-  const entryPoint = [process.execPath, '--import', 'tsx', path.join(__dirname, '../main.ts')]
+  const entryPoint = [process.execPath, resolvePackagePath('dist/main.js')]
   const ports = ['--port', '0', '--console-port', '0']
   return [...entryPoint, ...ports, '--bind', bindAddress, '--data-dir', dataDirectory, '--no-open']
 }

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { rm, stat } from 'node:fs/promises'
 import path from 'node:path'
+import { resolvePackagePath } from '../../resolvePackagePath'
 import { EXPORT_PRESET_ID } from './exportPreset'
 import type { Command } from './installation'
 
@@ -11,7 +12,7 @@ export const LOAD_TIMEOUT_MS = 600_000
 export const PROGRESS_TIMEOUT_MS = 120_000
 
 const POLL_INTERVAL_MS = 250
-const EXPORT_SCRIPT = path.join(__dirname, 'exportMaster.lua')
+const EXPORT_SCRIPT = resolvePackagePath('src/bounce/ardour/exportMaster.lua')
 
 type Options = {
   command: Command

@@ -3,11 +3,12 @@ import { readdir } from 'node:fs/promises'
 import { homedir } from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
+import { resolvePackagePath } from '../../resolvePackagePath'
 
 /** Ardour 7.1 introduced the Lua export API. */
 const MIN_MAJOR_VERSION = 7
 const LUA_TOOL_NAME_PATTERN = /^ardour(\d+)-lua(\.exe)?$/i
-const PLUGIN_LIST_SCRIPT = path.join(__dirname, 'listPlugins.lua')
+const PLUGIN_LIST_SCRIPT = resolvePackagePath('src/bounce/ardour/listPlugins.lua')
 const PLUGIN_LIST_TIMEOUT_MS = 60_000
 
 /** An executable and its leading arguments. */

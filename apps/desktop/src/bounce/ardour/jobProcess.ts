@@ -1,13 +1,13 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
 import { constants, getPriority, setPriority } from 'node:os'
-import path from 'node:path'
 import type { BounceMessage } from '@levare/shared/bounce-text'
+import { resolvePackagePath } from '../../resolvePackagePath'
 import { BounceError, type JobContext } from '../bounceEngine'
 import type { PreflightRequest } from './preflight'
 import type { RunPlan } from './realRun'
 
-const ENTRY_FILE = path.join(__dirname, 'jobProcessMain.ts')
+const ENTRY_FILE = resolvePackagePath('dist/jobProcessMain.js')
 
 export type JobTask =
   { type: 'preflight'; request: PreflightRequest } | { type: 'run'; plan: RunPlan }
@@ -34,7 +34,7 @@ export async function runJobProcess(
 
   const child = fork(ENTRY_FILE, {
     // V8's parallel garbage collection would occupy every core for milliseconds, and delay MIDI.
-    execArgv: ['--v8-pool-size=1', '--require', require.resolve('tsx/cjs')],
+    execArgv: ['--v8-pool-size=1'],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   })
   // A bounce yields the CPU to MIDI and to the open DAW. Set before the child starts its threads
